@@ -1,0 +1,66 @@
+import { action, makeObservable, observableStruct } from 'mobx';
+
+import { describeError } from '../common/errors';
+import type { LogWriter } from '../log/LogEvent';
+import type { AppLifecycle } from '../system/AppLifecycle';
+import { BlockedError, findBlocker, findBluetoothBlocker, type Blocker } from './blockers';
+import type { Activity, Radio, RadioStatus } from './Radio';
+
+interface Dependencies {
+  readonly radio: Radio;
+  readonly lifecycle: AppLifecycle;
+  readonly log: LogWriter;
+}
+
+/** The observable status of the radio and its permissions. */
+export class RadioAccess {
+  status: RadioStatus;
+  private readonly radio: Radio;
+  private readonly log: LogWriter;
+
+  static async create(dependencies: Dependencies): Promise<RadioAccess> {
+    return new RadioAccess(dependencies, await dependencies.radio.getStatus());
+  }
+
+  private constructor({ radio, lifecycle, log }: Dependencies, status: RadioStatus) {
+    this.radio = radio;
+    this.log = log;
+    this.status = status;
+    makeObservable<this, 'setStatus'>(this, { status: observableStruct, setStatus: action });
+
+    radio.onStatusChange((nextStatus) => this.setStatus(nextStatus));
+    // A permission changed in the system settings raises no event.
+    lifecycle.onForegroundChange((isForeground) => {
+      if (isForeground) void this.refreshStatus();
+    });
+  }
+
+  getBlocker(activity: Activity): Blocker | null {
+    return findBlocker(this.status, activity);
+  }
+
+  /** Prompts for what `activity` needs. Throws a `BlockedError` if something is still missing. */
+  async requireAccess(activity: Activity): Promise<void> {
+    this.setStatus(await this.radio.requestAccess(activity));
+    const blocker = this.getBlocker(activity);
+    if (blocker) throw new BlockedError(blocker, activity, this.status.detail);
+  }
+
+  async refreshStatus(): Promise<void> {
+    try {
+      this.setStatus(await this.radio.getStatus());
+    } catch (error) {
+      this.log.addEvent({ type: 'error', message: describeError(error) });
+    }
+  }
+
+  private setStatus(status: RadioStatus): void {
+    const blocker = findBluetoothBlocker(status);
+    // Logged here, so that a scan and a broadcast that end together produce one error event.
+    if (blocker && this.status.bluetooth === 'on') {
+      const message = describeError(new BlockedError(blocker, 'scan', status.detail));
+      this.log.addEvent({ type: 'error', message });
+    }
+    this.status = status;
+  }
+}
