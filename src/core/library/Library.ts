@@ -3,9 +3,8 @@ import { computed, makeObservable } from 'mobx';
 import { comparePairs, formatPair, type MajorMinor } from '../beacon/identity';
 import { compareCodeUnits } from '../common/text';
 import type { Database } from '../storage/Database';
+import { BeaconIndex } from './BeaconIndex';
 import type { BeaconConfig, BeaconGroup, MonitoredRegion, SyncFields } from './model';
-
-const NO_BEACONS: readonly BeaconConfig[] = [];
 
 function listUndeleted<Row extends SyncFields>(rows: ReadonlyMap<string, Row>): Row[] {
   return [...rows.values()].filter((row) => !row.deleted);
@@ -18,17 +17,15 @@ function compareIds(left: SyncFields, right: SyncFields): number {
 /** Observable queries over the user's groups, beacons and regions. Tombstones are hidden. */
 export class Library {
   private readonly database: Database;
+  private readonly beaconIndex = new BeaconIndex();
 
   constructor(database: Database) {
     this.database = database;
+    this.beaconIndex.applyChanges(database.getRows('beacons'));
+    database.onCommit((changes) => this.beaconIndex.applyChanges(changes.beacons));
     // Commands read these outside reactions, where MobX would otherwise recompute on every access.
     const cached = computed({ keepAlive: true });
-    makeObservable<this, 'beaconsByGroupId'>(this, {
-      groups: cached,
-      regions: cached,
-      rowCount: cached,
-      beaconsByGroupId: cached,
-    });
+    makeObservable(this, { groups: cached, regions: cached, rowCount: cached });
   }
 
   /** In creation order. */
@@ -45,7 +42,7 @@ export class Library {
 
   get rowCount(): number {
     return this.groups.reduce(
-      (rowCount, group) => rowCount + 1 + this.getBeacons(group.id).length,
+      (rowCount, group) => rowCount + 1 + this.getBeaconCount(group.id),
       this.regions.length,
     );
   }
@@ -63,7 +60,11 @@ export class Library {
 
   /** In major, then minor order. */
   getBeacons(groupId: string): readonly BeaconConfig[] {
-    return (this.getGroup(groupId) && this.beaconsByGroupId.get(groupId)) ?? NO_BEACONS;
+    return this.getGroup(groupId) ? this.beaconIndex.getBeacons(groupId) : [];
+  }
+
+  getBeaconCount(groupId: string): number {
+    return this.getGroup(groupId) ? this.beaconIndex.getBeaconCount(groupId) : 0;
   }
 
   getRegion(regionId: string): MonitoredRegion | undefined {
@@ -79,18 +80,5 @@ export class Library {
   findDuplicatePairs(groupId: string): ReadonlySet<string> {
     const pairs = this.getBeacons(groupId).map(formatPair);
     return new Set(pairs.filter((pair, index) => pair === pairs[index - 1]));
-  }
-
-  private get beaconsByGroupId(): ReadonlyMap<string, readonly BeaconConfig[]> {
-    const beaconsByGroupId = new Map<string, BeaconConfig[]>();
-    for (const beacon of listUndeleted(this.database.getRows('beacons'))) {
-      const groupBeacons = beaconsByGroupId.get(beacon.groupId);
-      if (groupBeacons) groupBeacons.push(beacon);
-      else beaconsByGroupId.set(beacon.groupId, [beacon]);
-    }
-    for (const groupBeacons of beaconsByGroupId.values()) {
-      groupBeacons.sort((left, right) => comparePairs(left, right) || compareIds(left, right));
-    }
-    return beaconsByGroupId;
   }
 }
