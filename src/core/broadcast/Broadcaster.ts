@@ -66,7 +66,6 @@ export class Broadcaster {
   private readonly queue = new SerialQueue();
   private readonly interruptions = new Emitter<Interruption>();
   private lastAdvertisedAtMs = -Infinity;
-  private lossCount = 0;
 
   readonly onInterruption = this.interruptions.subscribe;
 
@@ -146,12 +145,11 @@ export class Broadcaster {
   }
 
   private async advertise(request: Broadcast): Promise<void> {
-    const { radio, clock } = this.dependencies;
-    const initialLossCount = this.lossCount;
+    const { radio, access, clock } = this.dependencies;
     this.lastAdvertisedAtMs = clock.getMonotonicMs();
     await this.limitDuration(radio.advertise(request.beacon));
-    // A confirmation that arrives after the radio reported a loss is out of date.
-    if (this.lossCount === initialLossCount) this.setLive(request);
+    // A confirmation that arrives after a power-off is out of date.
+    if (access.status.bluetooth === 'on') this.setLive(request);
   }
 
   private async stopRadio(reason: string | undefined): Promise<void> {
@@ -167,10 +165,8 @@ export class Broadcaster {
 
   private interrupt(cause: Interruption['cause'], reason: string): void {
     const broadcast = this.requested;
-    if (cause !== 'background') {
-      this.lossCount++;
-      this.setLive(null, reason);
-    }
+    // In the background the advertisement continues until the radio confirms the stop.
+    if (cause !== 'background') this.setLive(null, reason);
     if (!broadcast) return;
     // stopRadio has logged a failure, and the broadcast then still shows as live.
     this.stop(reason).catch(() => undefined);
