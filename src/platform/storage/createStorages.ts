@@ -1,6 +1,6 @@
 import type { Platform } from '../../core/Platform';
 import { ConnectionManager } from './Connection';
-import { openConnection } from './driver';
+import { openConnection as openPlatformConnection } from './driver';
 import { LIBRARY_DATABASE } from './librarySchema';
 import { LOG_DATABASE } from './logSchema';
 import { WatermelonLogStorage } from './WatermelonLogStorage';
@@ -9,7 +9,10 @@ import { WatermelonStorage } from './WatermelonStorage';
 export const DATABASE_NAME = 'ble-beacon-simulator';
 
 /** In a browser, call `acquireStorageLock(databaseName)` first. */
-export function createStorages(databaseName: string): Pick<Platform, 'storage' | 'logStorage'> {
+export function createStorages(
+  databaseName: string,
+  openConnection = openPlatformConnection,
+): Pick<Platform, 'storage' | 'logStorage'> {
   return {
     storage: new WatermelonStorage(
       new ConnectionManager(() => openConnection(databaseName, LIBRARY_DATABASE)),
