@@ -1,0 +1,33 @@
+import type { Broadcast } from '../broadcast/Broadcaster';
+import type { Scenario } from './model';
+import type { ScheduledStep, Timeline } from './Timeline';
+
+export interface Playback {
+  readonly scenarioId: string;
+  /** The scenario as it was when it started. Later edits do not affect the playback. */
+  readonly scenario: Scenario;
+  readonly timeline: Timeline;
+  readonly current: ScheduledStep;
+  /** Null while playing. `reason` is null for a pause that the user requested. */
+  readonly pause: { readonly reason: string | null; readonly elapsedMs: number } | null;
+}
+
+export interface StepStart {
+  readonly scenario: Scenario;
+  readonly scheduled: ScheduledStep;
+  /** The playback time at which the radio confirmed the step. */
+  readonly elapsedMs: number;
+}
+
+export type PlaybackEvent =
+  | ({ readonly type: 'step-started' } & StepStart)
+  /** The radio or the process stalled for longer than one or more steps lasted. */
+  | { readonly type: 'steps-missed'; readonly firstMissed: ScheduledStep }
+  | { readonly type: 'broadcast-replaced'; readonly broadcast: Broadcast }
+  | { readonly type: 'interrupted'; readonly reason: string }
+  | { readonly type: 'failed'; readonly error: unknown }
+  | {
+      readonly type: 'ended';
+      readonly outcome: 'finished' | 'stopped' | 'replaced';
+      readonly scenario: Scenario;
+    };

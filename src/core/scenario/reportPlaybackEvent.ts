@@ -1,0 +1,36 @@
+import { describeBroadcast } from '../broadcast/Broadcaster';
+import type { CoreServices } from '../createCoreServices';
+import { describeMissedSteps, describeStepStart } from './describe';
+import type { PlaybackEvent } from './Playback';
+
+/** Writes an event of the player to the session log, or shows it as a notice. */
+export function reportPlaybackEvent(event: PlaybackEvent, { log, notices }: CoreServices): void {
+  switch (event.type) {
+    case 'step-started': {
+      const { beacon } = event.scheduled.step;
+      return log.addEvent({
+        type: 'scenario_step',
+        uuid: beacon?.proximityUuid,
+        major: beacon?.major,
+        minor: beacon?.minor,
+        message: `${event.scenario.name} · ${describeStepStart(event)}`,
+      });
+    }
+    case 'steps-missed':
+      return log.addEvent({ type: 'error', message: describeMissedSteps(event.firstMissed) });
+    case 'broadcast-replaced':
+      return notices.showInfo(
+        `${describeBroadcast(event.broadcast)} was turned off`,
+        'A device broadcasts one beacon at a time.',
+      );
+    case 'failed':
+      return notices.showError(event.error);
+    case 'ended': {
+      const { name } = event.scenario;
+      if (event.outcome === 'finished') notices.showInfo(`“${name}” has finished`);
+      if (event.outcome === 'replaced') {
+        notices.showInfo(`“${name}” was stopped`, 'Turning on a beacon ends the scenario.');
+      }
+    }
+  }
+}
