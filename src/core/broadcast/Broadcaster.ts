@@ -1,7 +1,7 @@
 import { action, compareStructural, makeObservable, observableRef, reaction } from 'mobx';
 
 import { formatPair, getBeaconKey, type IBeacon } from '../beacon/identity';
-import { sleep, withTimeout, type Clock } from '../common/Clock';
+import { sleep, type Clock } from '../common/Clock';
 import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
@@ -10,10 +10,10 @@ import type { LogWriter } from '../log/LogEvent';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
 import type { Radio } from '../radio/Radio';
 import type { RadioAccess } from '../radio/RadioAccess';
+import { isRadioSuspended, limitRadioCall } from '../radio/radioCalls';
 import type { AppLifecycle } from '../system/AppLifecycle';
 
 export const POWER_UPDATE_INTERVAL_MS = 250;
-export const RADIO_TIMEOUT_MS = 30_000;
 
 export interface Broadcast {
   /** What requested the broadcast: a saved beacon, a scenario, or a link or command line. */
@@ -91,7 +91,8 @@ export class Broadcaster {
       },
     );
     lifecycle.onForegroundChange(() => {
-      if (this.isSuspended()) this.interrupt('background', 'The app went to the background');
+      if (isRadioSuspended(radio, lifecycle))
+        this.interrupt('background', 'The app went to the background');
     });
   }
 
@@ -124,9 +125,9 @@ export class Broadcaster {
   }
 
   private async applyRequest(request: Broadcast): Promise<void> {
-    const { access, clock } = this.dependencies;
+    const { radio, lifecycle, access, clock } = this.dependencies;
     if (this.requested !== request) return;
-    if (this.isSuspended()) throw new BackgroundError('Open the app to broadcast');
+    if (isRadioSuspended(radio, lifecycle)) throw new BackgroundError('Open the app to broadcast');
     if (compareStructural(this.live?.beacon, request.beacon)) return this.setLive(request);
 
     if (!this.live) await access.requireAccess('broadcast');
@@ -147,14 +148,15 @@ export class Broadcaster {
   private async advertise(request: Broadcast): Promise<void> {
     const { radio, access, clock } = this.dependencies;
     this.lastAdvertisedAtMs = clock.getMonotonicMs();
-    await this.limitDuration(radio.advertise(request.beacon));
+    await limitRadioCall(clock, radio.advertise(request.beacon));
     // A confirmation that arrives after a power-off is out of date.
     if (access.status.bluetooth === 'on') this.setLive(request);
   }
 
   private async stopRadio(reason: string | undefined): Promise<void> {
+    const { radio, clock } = this.dependencies;
     try {
-      await this.limitDuration(this.dependencies.radio.stopAdvertising());
+      await limitRadioCall(clock, radio.stopAdvertising());
       this.setLive(null, reason);
     } catch (error) {
       this.logError(error);
@@ -171,17 +173,6 @@ export class Broadcaster {
     // stopRadio has logged a failure, and the broadcast then still shows as live.
     this.stop(reason).catch(() => undefined);
     this.interruptions.emit({ broadcast, cause, reason });
-  }
-
-  private isSuspended(): boolean {
-    const { radio, lifecycle } = this.dependencies;
-    return !radio.capabilities.runsInBackground && !lifecycle.isForeground();
-  }
-
-  private limitDuration(radioCall: Promise<void>): Promise<void> {
-    return withTimeout(this.dependencies.clock, radioCall, RADIO_TIMEOUT_MS, () => {
-      return new UserError('Bluetooth did not respond', { detail: 'Turn it off and on again.' });
-    });
   }
 
   private setRequested(broadcast: Broadcast | null): void {
