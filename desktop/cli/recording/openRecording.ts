@@ -1,0 +1,20 @@
+import { createReadStream } from 'node:fs';
+
+import { describeError, UserError } from '../../../src/core/common/errors';
+import type { RecordedSighting } from '../../../src/core/recording/recordingFormat';
+import { readRecording } from '../../../src/core/recording/RecordingReader';
+import type { CliContext } from '../CliContext';
+
+/** Streams the rows of the file at `path`, or of standard input if `path` is "-". */
+export async function* openRecording(
+  context: CliContext,
+  path: string,
+): AsyncGenerator<RecordedSighting[]> {
+  const stream = path === '-' ? context.stdin : createReadStream(path);
+  try {
+    yield* readRecording(stream.setEncoding('utf8'));
+  } catch (error) {
+    if (error instanceof UserError) throw error;
+    throw new UserError(`Could not read ${path}`, { detail: describeError(error) });
+  }
+}
