@@ -1,13 +1,13 @@
 import { action, computedStruct, makeObservable, observable, observableRef, reaction } from 'mobx';
 
 import type { Proximity } from '../beacon/distance';
-import { BackgroundError, RADIO_TIMEOUT_MS } from '../broadcast/Broadcaster';
-import { withTimeout } from '../common/Clock';
+import { BackgroundError } from '../broadcast/Broadcaster';
 import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import type { CoreServices } from '../createCoreServices';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
+import { isRadioSuspended, limitRadioCall } from '../radio/radioCalls';
 import type { SavedBeacons } from './SavedBeacons';
 import {
   createBeaconLogEvent,
@@ -174,8 +174,10 @@ export class Scanner {
   }
 
   private startRadio(request: ScanRequest, session: ScanSession): Promise<void> {
-    return this.limitDuration(
-      this.dependencies.radio.startScan(session.targetUuids, {
+    const { radio, clock } = this.dependencies;
+    return limitRadioCall(
+      clock,
+      radio.startScan(session.targetUuids, {
         onPacket: (packet) => session.addPacket(packet),
         onRangedBeacon: (beacon) => session.addRangedBeacon(beacon),
         onError: (error) => this.failRequest(request, error),
@@ -185,7 +187,7 @@ export class Scanner {
 
   private async stopRadio(reason?: string): Promise<void> {
     try {
-      await this.limitDuration(this.dependencies.radio.stopScan());
+      await limitRadioCall(this.dependencies.clock, this.dependencies.radio.stopScan());
       this.endSession(reason);
     } catch (error) {
       this.logError(error);
@@ -196,7 +198,7 @@ export class Scanner {
 
   private followLifecycle(): void {
     const { request, session } = this;
-    const { radio, access } = this.dependencies;
+    const { radio, access, clock } = this.dependencies;
     if (!request || !session || request !== this.confirmedRequest) return;
     // Synchronous, because a phone can suspend the process before a queued task runs.
     if (this.isSuspended()) this.setPaused(true);
@@ -204,7 +206,7 @@ export class Scanner {
 
     this.queue
       .run(async () => {
-        if (this.isSuspended()) return this.limitDuration(radio.stopScan());
+        if (this.isSuspended()) return limitRadioCall(clock, radio.stopScan());
         // A permission revoked in the background interrupts the scan through the reaction.
         await access.refreshStatus();
         if (this.request !== request || this.phase !== 'paused') return;
@@ -266,13 +268,6 @@ export class Scanner {
   }
 
   private isSuspended(): boolean {
-    const { radio, lifecycle } = this.dependencies;
-    return !radio.capabilities.runsInBackground && !lifecycle.isForeground();
-  }
-
-  private limitDuration(radioCall: Promise<void>): Promise<void> {
-    return withTimeout(this.dependencies.clock, radioCall, RADIO_TIMEOUT_MS, () => {
-      return new UserError('Bluetooth did not respond', { detail: 'Turn it off and on again.' });
-    });
+    return isRadioSuspended(this.dependencies.radio, this.dependencies.lifecycle);
   }
 }
