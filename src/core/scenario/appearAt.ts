@@ -1,14 +1,31 @@
 // A receiver computes distance from (measured power − RSSI). The RSSI is fixed by the real distance,
 // so advertising another measured power moves the estimate.
-import { estimateDistance, getPathLossDb } from '../beacon/distance';
-import { MAX_MEASURED_POWER, MIN_MEASURED_POWER } from '../beacon/fields';
+import { z } from 'zod';
 
-interface Setup {
-  /** The RSSI that the receiver really gets at 1 m, in dBm. */
-  readonly calibratedPower: number;
-  readonly actualDistanceM: number;
-  readonly pathLossN: number;
-}
+import { estimateDistance, getPathLossDb } from '../beacon/distance';
+import {
+  DEFAULT_MEASURED_POWER,
+  MAX_MEASURED_POWER,
+  measuredPowerSchema,
+  MIN_MEASURED_POWER,
+} from '../beacon/fields';
+
+const DISTANCE_MESSAGE = 'Enter a distance from 0.01 to 1,000 m';
+
+export const distanceSchema = z
+  .number(DISTANCE_MESSAGE)
+  .min(0.01, DISTANCE_MESSAGE)
+  .max(1_000, DISTANCE_MESSAGE);
+
+export const receiverSetupSchema = z
+  .object({
+    actualDistanceM: distanceSchema.default(1),
+    /** The RSSI that the receiver really gets at 1 m, in dBm. */
+    calibratedPower: measuredPowerSchema.default(DEFAULT_MEASURED_POWER),
+  })
+  .prefault({});
+
+export type ReceiverSetup = Readonly<z.output<typeof receiverSetupSchema>>;
 
 export interface AppearAtResult {
   readonly measuredPower: number;
@@ -20,7 +37,10 @@ export interface AppearAtResult {
 }
 
 /** Returns the valid measured power that brings the receiver's estimate nearest to the target. */
-export function solveAppearAt(targetDistanceM: number, setup: Setup): AppearAtResult {
+export function solveAppearAt(
+  targetDistanceM: number,
+  setup: ReceiverSetup & { readonly pathLossN: number },
+): AppearAtResult {
   const { calibratedPower, actualDistanceM, pathLossN } = setup;
   // An RSSI of 0 or more would mean "no signal".
   const rssi = Math.min(-1, calibratedPower - getPathLossDb(actualDistanceM, pathLossN));

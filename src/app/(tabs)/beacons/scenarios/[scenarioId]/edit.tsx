@@ -1,0 +1,1 @@
+export { ScenarioDetailsScreen as default } from '../../../../../features/scenarios/ScenarioDetailsScreen';

@@ -1,0 +1,1 @@
+export { ScenarioImportScreen as default } from '../../../../features/scenarios/ScenarioImportScreen';

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { formatDbm } from '../../core/common/text';
+import { solveAppearAt, type AppearAtResult } from '../../core/scenario/appearAt';
+import { appearAtFormSchema } from '../../core/scenario/forms';
+import { Button, Dialog, Display, FormTextField, Icon, Row, Text, useAnnouncement } from '../../ui';
+import { useCommand } from '../shell/useCommand';
+import { useServices } from '../shell/useServices';
+import { FieldPair } from './FieldPair';
+
+function formatMetres(distanceM: number): string {
+  return `${distanceM.toLocaleString('en-US')} m`;
+}
+
+function ResultDisplay({ result }: { readonly result: AppearAtResult }): ReactNode {
+  const { measuredPower, distanceM, isReachable, minDistanceM, maxDistanceM } = result;
+  const outcome = `${isReachable ? 'Appears at about' : 'Out of reach. The nearest is'} ${formatMetres(distanceM)}`;
+  useAnnouncement(outcome);
+  return (
+    <>
+      <Text variant="readout" color="accent">
+        {formatDbm(measuredPower)}
+      </Text>
+      <Row gap="xs">
+        {!isReachable && <Icon icon={TriangleAlert} size={16} color="warning" />}
+        <Text variant="captionStrong" color={isReachable ? 'text' : 'warning'}>
+          {outcome}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        Reachable: {formatMetres(minDistanceM)} to {formatMetres(maxDistanceM)}
+      </Text>
+    </>
+  );
+}
+
+interface Props {
+  readonly onApply: (measuredPower: number) => void;
+  readonly onClose: () => void;
+}
+
+export const AppearAtDialog = observer(function AppearAtDialog({
+  onApply,
+  onClose,
+}: Props): ReactNode {
+  const { receiverSetup, settings } = useServices();
+  const runCommand = useCommand();
+  const { pathLossN } = settings.value;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(appearAtFormSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      targetDistanceM: '5',
+      actualDistanceM: String(receiverSetup.value.actualDistanceM),
+      calibratedPower: String(receiverSetup.value.calibratedPower),
+    },
+  });
+  const input = appearAtFormSchema.safeParse(useWatch({ control })).data;
+  const result = input && solveAppearAt(input.targetDistanceM, { ...input, pathLossN });
+
+  const applyPower = handleSubmit(async ({ targetDistanceM, ...setup }) => {
+    onClose();
+    onApply(solveAppearAt(targetDistanceM, { ...setup, pathLossN }).measuredPower);
+    await receiverSetup.update(() => setup);
+  });
+  const fieldProps = { control, selectTextOnFocus: true, onSubmit: () => runCommand(applyPower) };
+
+  return (
+    <Dialog
+      title="Appear at"
+      onClose={onClose}
+      actions={
+        <>
+          <Button label="Cancel" onPress={onClose} />
+          <Button label="Use this power" variant="primary" onPress={fieldProps.onSubmit} />
+        </>
+      }
+    >
+      <FormTextField
+        {...fieldProps}
+        name="targetDistanceM"
+        label="Distance the receiver should report"
+        kind="decimal"
+        suffix="m"
+      />
+      <FieldPair>
+        <FormTextField
+          {...fieldProps}
+          name="actualDistanceM"
+          label="Real distance"
+          kind="decimal"
+          suffix="m"
+        />
+        <FormTextField
+          {...fieldProps}
+          name="calibratedPower"
+          label="Real RSSI at 1 m"
+          kind="signed"
+          suffix="dBm"
+        />
+      </FieldPair>
+      <Display role="status">
+        {result ? (
+          <ResultDisplay result={result} />
+        ) : (
+          <Text color="textSecondary">Fill in all three fields to see the power.</Text>
+        )}
+      </Display>
+      <Text variant="caption" color="textSecondary">
+        This moves only estimates that use measured power: the signal strength stays the same. An
+        iPhone needs about 30 s to follow. The path-loss exponent, {pathLossN.toFixed(1)}, comes
+        from Settings.
+      </Text>
+    </Dialog>
+  );
+});

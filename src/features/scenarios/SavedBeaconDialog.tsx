@@ -1,0 +1,68 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPair } from '../../core/beacon/identity';
+import type { StepBeacon } from '../../core/scenario/model';
+import { createStepBeacon } from '../../core/scenario/templates';
+import { Button, Dialog, ListRow, SPACE, Text, TextField, VirtualList } from '../../ui';
+import { useServices } from '../shell/useServices';
+
+interface Props {
+  readonly onChoose: (beacon: StepBeacon) => void;
+  readonly onClose: () => void;
+}
+
+export const SavedBeaconDialog = observer(function SavedBeaconDialog({
+  onChoose,
+  onClose,
+}: Props): ReactNode {
+  const { library } = useServices();
+  const [query, setQuery] = useState('');
+  const normalizedQuery = query.trim().toLowerCase();
+  const matches = library.groups.flatMap((group) =>
+    library
+      .getBeacons(group.id)
+      .map((beacon) => ({ group, beacon, title: `${beacon.label} ${formatPair(beacon)}` }))
+      .filter(({ title }) => `${title} ${group.name}`.toLowerCase().includes(normalizedQuery)),
+  );
+  return (
+    <Dialog
+      title="Choose a saved beacon"
+      scroll={false}
+      onClose={onClose}
+      actions={<Button label="Cancel" onPress={onClose} />}
+    >
+      <View style={styles.search}>
+        <TextField
+          label="Search"
+          placeholder="Label, major/minor or group"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <VirtualList
+        items={matches}
+        getKey={({ beacon }) => beacon.id}
+        renderItem={({ group, beacon, title }) => (
+          <ListRow
+            title={title}
+            subtitle={group.name}
+            onPress={() => onChoose(createStepBeacon(group, beacon))}
+          />
+        )}
+        empty={
+          <Text color="textSecondary">
+            {normalizedQuery
+              ? 'No beacon matches. Try fewer letters.'
+              : 'No beacons are saved yet. Cancel, and type the values in.'}
+          </Text>
+        }
+      />
+    </Dialog>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

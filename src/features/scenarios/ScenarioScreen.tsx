@@ -1,0 +1,163 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+
+import { MAX_STEP_COUNT } from '../../core/scenario/model';
+import { serializeScenarioFile } from '../../core/scenario/scenarioFile';
+import type { StoredScenario } from '../../core/scenario/ScenarioStore';
+import { createFileName } from '../../core/system/createFileName';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  navigateBack,
+  Row,
+  Screen,
+  SectionLabel,
+  useConfirm,
+  VirtualList,
+} from '../../ui';
+import { CopyLinkButton } from '../links/CopyLinkButton';
+import { useCommand } from '../shell/useCommand';
+import { useServices } from '../shell/useServices';
+import { PlayerDisplay } from './PlayerDisplay';
+import { getScenarioHref, getStepHref, SCENARIOS_HREF } from './routes';
+import { ScenarioNotFound } from './ScenarioNotFound';
+import { StepRow } from './StepRow';
+
+interface Props {
+  readonly scenario: StoredScenario;
+}
+
+function HeaderActions({ scenario }: Props): ReactNode {
+  const { scenarioStore } = useServices();
+  const runCommand = useCommand();
+  const confirm = useConfirm();
+
+  async function deleteScenario(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete “${scenario.name}”?`,
+      message: 'A scenario is stored on this device only. This cannot be undone.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await scenarioStore.deleteScenario(scenario.id);
+    navigateBack(SCENARIOS_HREF);
+  }
+
+  return (
+    <>
+      <IconButton
+        label="Edit name and repeat"
+        icon={Pencil}
+        onPress={() => router.navigate(`${getScenarioHref(scenario.id)}/edit`)}
+      />
+      <IconButton label="Delete scenario" icon={Trash} onPress={() => runCommand(deleteScenario)} />
+    </>
+  );
+}
+
+function SharingActions({ scenario }: Props): ReactNode {
+  const { files } = useServices();
+  const runCommand = useCommand();
+
+  function exportScenario(): Promise<void> {
+    const fileName = createFileName(scenario.name, 'json');
+    return files.shareTextFile(
+      { fileName, text: serializeScenarioFile(scenario) },
+      'application/json',
+    );
+  }
+
+  return (
+    <Row wrap>
+      <Button label="Export" icon={Share} grow onPress={() => runCommand(exportScenario)} />
+      <CopyLinkButton link={{ action: 'scenario/start', name: scenario.name }} grow />
+    </Row>
+  );
+}
+
+export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
+  const { scenarioId } = useLocalSearchParams<{ scenarioId: string }>();
+  const { scenarioPlayer, scenarioStore } = useServices();
+  const runCommand = useCommand();
+  const [expandedStepKey, setExpandedStepKey] = useState<number | null>(null);
+  const scenario = scenarioStore.getScenario(scenarioId);
+  if (!scenario) return <ScenarioNotFound />;
+
+  const playback =
+    scenarioPlayer.playback?.scenarioId === scenarioId ? scenarioPlayer.playback : null;
+  const hasSteps = scenario.steps.length > 0;
+  const isFull = scenario.steps.length >= MAX_STEP_COUNT;
+  return (
+    <Screen
+      title={scenario.name}
+      backHref={SCENARIOS_HREF}
+      scroll={false}
+      actions={<HeaderActions scenario={scenario} />}
+      footer={
+        <>
+          <Button
+            label="Add step"
+            icon={Plus}
+            variant={hasSteps ? 'secondary' : 'primary'}
+            grow
+            disabled={isFull}
+            onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
+          />
+          <Button
+            label={playback ? 'Restart' : 'Play'}
+            icon={playback ? RotateCcw : Play}
+            variant={playback ? 'secondary' : 'primary'}
+            grow
+            disabled={!hasSteps}
+            onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
+          />
+        </>
+      }
+    >
+      <VirtualList
+        items={scenario.steps}
+        getKey={(step) => String(step.key)}
+        header={
+          hasSteps && (
+            <>
+              <PlayerDisplay scenario={scenario} playback={playback} />
+              {playback && playback.scenario !== scenario && (
+                <Banner tone="neutral" title="Restart to play your changes" />
+              )}
+              <SharingActions scenario={scenario} />
+              <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
+            </>
+          )
+        }
+        empty={
+          <EmptyState
+            icon={ListPlus}
+            title="No steps yet"
+            description="A step broadcasts one beacon, or keeps silent, for as long as you choose."
+          />
+        }
+        renderItem={(step, index) => (
+          <StepRow
+            scenario={scenario}
+            step={step}
+            stepNumber={index + 1}
+            isCurrent={playback?.current.step === step}
+            isExpanded={expandedStepKey === step.key}
+            onExpand={setExpandedStepKey}
+          />
+        )}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,96 @@
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import {
+  formatBeaconValues,
+  type StepFormOutput,
+  type StepFormValues,
+} from '../../core/scenario/forms';
+import type { StepBeacon } from '../../core/scenario/model';
+import { Button, FormTextField, Panel, Section, SegmentedControl } from '../../ui';
+import { AppearAtField } from './AppearAtField';
+import { FieldPair } from './FieldPair';
+import { SavedBeaconDialog } from './SavedBeaconDialog';
+
+const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
+const POWER_OPTIONS = [
+  { value: 'beacon', label: 'Steady' },
+  { value: 'ramp', label: 'Ramp' },
+] as const;
+
+interface Props {
+  readonly form: UseFormReturn<StepFormValues, unknown, StepFormOutput>;
+  readonly onSubmit: () => void;
+}
+
+export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Props): ReactNode {
+  const [isChooserOpen, setIsChooserOpen] = useState(false);
+  const kind = useWatch({ control, name: 'kind' });
+  const fieldProps = { control, onSubmit };
+
+  function fillFields(beacon: StepBeacon): void {
+    setIsChooserOpen(false);
+    for (const [name, text] of Object.entries(formatBeaconValues(beacon))) {
+      setValue(name as keyof StepBeacon, text, AS_USER_EDIT);
+    }
+  }
+
+  return (
+    <>
+      <Section title="Beacon">
+        <Panel padded>
+          <Button label="Use a saved beacon" icon={List} onPress={() => setIsChooserOpen(true)} />
+          <FormTextField {...fieldProps} name="label" label="Label" />
+          <FormTextField {...fieldProps} name="proximityUuid" label="UUID" kind="code" multiline />
+          <FieldPair>
+            <FormTextField {...fieldProps} name="major" label="Major" kind="integer" />
+            <FormTextField {...fieldProps} name="minor" label="Minor" kind="integer" />
+          </FieldPair>
+        </Panel>
+      </Section>
+      <Section
+        title="Measured power at 1 m"
+        note="It changes the receiver’s estimate, not the range. A lower value appears nearer."
+      >
+        <Panel padded>
+          <SegmentedControl
+            label="Power over the step"
+            options={POWER_OPTIONS}
+            value={kind}
+            onValueChange={(value) => setValue('kind', value, AS_USER_EDIT)}
+          />
+          <FormTextField
+            {...fieldProps}
+            name="measuredPower"
+            label="Measured power"
+            kind="signed"
+            suffix="dBm"
+          />
+          <AppearAtField
+            onApply={(power) => setValue('measuredPower', String(power), AS_USER_EDIT)}
+          />
+          {kind === 'ramp' && (
+            <>
+              <FormTextField
+                {...fieldProps}
+                name="rampTo"
+                label="Ramp to"
+                kind="signed"
+                suffix="dBm"
+                hint="The power moves evenly to this value over the step."
+              />
+              <AppearAtField
+                accessibilityLabel="Appear at… for the end of the ramp"
+                onApply={(power) => setValue('rampTo', String(power), AS_USER_EDIT)}
+              />
+            </>
+          )}
+        </Panel>
+      </Section>
+      {isChooserOpen && (
+        <SavedBeaconDialog onChoose={fillFields} onClose={() => setIsChooserOpen(false)} />
+      )}
+    </>
+  );
+}
