@@ -1,0 +1,94 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { RowText, useRowStyles } from './ListRow';
+import { Panel } from './Panel';
+import { Touchable } from './Touchable';
+
+interface CheckboxProps {
+  readonly label: string;
+  /** A longer name, which must start with `label`. */
+  readonly accessibilityLabel?: string;
+  readonly description?: string;
+  readonly value: boolean;
+  readonly onValueChange: (value: boolean) => void;
+  readonly disabled?: boolean;
+  readonly children?: ReactNode;
+}
+
+/** A panel row that is a checkbox as a whole. */
+export function Checkbox({
+  label,
+  accessibilityLabel = label,
+  description,
+  value,
+  onValueChange,
+  disabled,
+  children,
+}: CheckboxProps): ReactNode {
+  const rowStyles = useRowStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      accessibilityLabel={accessibilityLabel}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={[rowStyles.row, disabled && { opacity: 0.5 }]}
+    >
+      <Icon icon={value ? SquareCheck : Square} size={22} color={value ? 'accent' : 'outline'} />
+      <RowText title={label} subtitle={description}>
+        {children}
+      </RowText>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value extends string> {
+  /** The accessible name of the group. */
+  readonly label: string;
+  readonly options: readonly { value: Value; label: string; description?: string }[];
+  readonly value: Value | null;
+  readonly onValueChange: (value: Value) => void;
+}
+
+/** One of several options, as rows in a panel. */
+export function RadioGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onValueChange,
+}: ChoiceProps<Value>): ReactNode {
+  const rowStyles = useRowStyles();
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <Panel>
+        {options.map((option) => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              accessibilityLabel={[option.label, option.description].filter(Boolean).join(', ')}
+              aria-checked={isChecked}
+              onPress={() => onValueChange(option.value)}
+              style={rowStyles.row}
+            >
+              <Icon
+                icon={isChecked ? CircleDot : Circle}
+                color={isChecked ? 'accent' : 'outline'}
+              />
+              <RowText title={option.label} subtitle={option.description} />
+            </Touchable>
+          );
+        })}
+      </Panel>
+    </View>
+  );
+}
