@@ -1,0 +1,1 @@
+export { BeaconsHomeScreen as default } from '../../../features/groups/BeaconsHomeScreen';

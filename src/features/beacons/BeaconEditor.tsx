@@ -1,0 +1,170 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import { compareShallow } from 'mobx';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { MAX_NAME_LENGTH } from '../../core/beacon/fields';
+import { DuplicatePairError } from '../../core/library/LibraryEditor';
+import type { BeaconConfig, BeaconGroup } from '../../core/library/model';
+import { createBeaconLink } from '../../core/links/automationLink';
+import {
+  Button,
+  Column,
+  ErrorText,
+  FormTextField,
+  navigateBack,
+  Row,
+  Screen,
+  useConfirm,
+  useFontScale,
+  useUnsavedChangesGuard,
+} from '../../ui';
+import { CopyLinkButton } from '../links/CopyLinkButton';
+import { useCommand } from '../shell/useCommand';
+import { useServices } from '../shell/useServices';
+import { beaconFormSchema, formatInOtherBase, suggestNewBeacon, toFormValues } from './beaconForm';
+import { BroadcastPanel } from './BroadcastPanel';
+import { MeasuredPowerField } from './MeasuredPowerField';
+
+const IDENTIFIER_FIELDS = [
+  { name: 'major', label: 'Major' },
+  { name: 'minor', label: 'Minor' },
+] as const;
+const MIN_IDENTIFIER_WIDTH = 136;
+
+interface Props {
+  readonly group: BeaconGroup;
+  /** Undefined for a new beacon. */
+  readonly beacon: BeaconConfig | undefined;
+}
+
+export function BeaconEditor({ group, beacon }: Props): ReactNode {
+  const { broadcastCommands, library, libraryEditor } = useServices();
+  const runCommand = useCommand();
+  const confirm = useConfirm();
+  const identifierStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_IDENTIFIER_WIDTH * useFontScale(),
+  };
+  const [suggestedBeacon] = useState(() => suggestNewBeacon(library.getBeacons(group.id)));
+  const savedValues = toFormValues(beacon ?? suggestedBeacon);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(beaconFormSchema),
+    mode: 'onChange',
+    // A field that the user has not touched follows edits that arrive by sync.
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const values = { ...savedValues, ...useWatch({ control }) };
+  const hasUnsavedChanges = !compareShallow(values, savedValues);
+  const allowLeave = useUnsavedChangesGuard(hasUnsavedChanges);
+  const pairText = `${values.major}/${values.minor}`;
+  const [pairError, setPairError] = useState<{ pairText: string; message: string } | null>(null);
+
+  function closeEditor(): void {
+    allowLeave();
+    navigateBack(`/beacons/${group.id}`);
+  }
+
+  function saveBeacon(onSaved: () => unknown): void {
+    if (formState.isSubmitting) return;
+    const submitForm = handleSubmit(async (input) => {
+      try {
+        if (beacon) await libraryEditor.updateBeacon(beacon.id, input);
+        else await libraryEditor.createBeacon(group.id, input);
+        runCommand(onSaved);
+      } catch (error) {
+        if (!(error instanceof DuplicatePairError)) throw error;
+        setPairError({ pairText, message: error.message });
+        setFocus('minor');
+      }
+    });
+    runCommand(submitForm);
+  }
+
+  const saveAndClose = (): void => saveBeacon(closeEditor);
+
+  async function deleteBeacon({ id, label }: BeaconConfig): Promise<void> {
+    const isLive = broadcastCommands.liveBeacon?.id === id;
+    const isConfirmed = await confirm({
+      title: `Delete “${label}”?`,
+      message: `${isLive ? 'Its broadcast stops first. ' : ''}This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await broadcastCommands.stopAndDeleteBeacon(id);
+    closeEditor();
+  }
+
+  return (
+    <Screen
+      title={beacon ? 'Edit beacon' : 'New beacon'}
+      backHref={`/beacons/${group.id}`}
+      footer={
+        <Button
+          label="Save"
+          variant="primary"
+          busy={formState.isSubmitting}
+          onPress={saveAndClose}
+          grow
+        />
+      }
+    >
+      <Column gap="lg">
+        <FormTextField
+          control={control}
+          name="label"
+          label="Label"
+          hint={beacon ? undefined : `Up to ${MAX_NAME_LENGTH} characters. It is not broadcast.`}
+          autoFocus={!beacon}
+          onSubmit={saveAndClose}
+        />
+        <Column gap="xs">
+          <Row wrap gap="md" align="flex-start">
+            {IDENTIFIER_FIELDS.map(({ name, label }) => (
+              <View key={name} style={identifierStyle}>
+                <FormTextField
+                  control={control}
+                  name={name}
+                  label={label}
+                  kind="integer"
+                  suffix={formatInOtherBase(values[name])}
+                  onSubmit={saveAndClose}
+                />
+              </View>
+            ))}
+          </Row>
+          {pairError?.pairText === pairText && <ErrorText>{pairError.message}</ErrorText>}
+        </Column>
+      </Column>
+      <Column gap="md">
+        {beacon && (
+          <BroadcastPanel
+            beacon={beacon}
+            onSaveAndStart={
+              hasUnsavedChanges
+                ? () => saveBeacon(() => broadcastCommands.startBeacon(beacon.id))
+                : undefined
+            }
+          />
+        )}
+        <MeasuredPowerField control={control} beacon={beacon} onSubmit={saveAndClose} />
+      </Column>
+      {beacon && (
+        <Column>
+          <CopyLinkButton link={createBeaconLink(group, beacon)} />
+          <Button
+            label="Delete beacon"
+            icon={Trash}
+            variant="danger"
+            onPress={() => runCommand(() => deleteBeacon(beacon))}
+          />
+        </Column>
+      )}
+    </Screen>
+  );
+}

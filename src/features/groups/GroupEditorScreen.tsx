@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import Dices from 'lucide-react-native/icons/dices';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { MAX_NAME_LENGTH } from '../../core/beacon/fields';
+import { groupInputSchema, type BeaconGroup, type GroupInput } from '../../core/library/model';
+import {
+  Button,
+  Column,
+  FormTextField,
+  navigateBack,
+  Row,
+  Screen,
+  useUnsavedChangesGuard,
+} from '../../ui';
+import { useCommand } from '../shell/useCommand';
+import { useServices } from '../shell/useServices';
+import { MissingItemScreen } from './MissingItemScreen';
+
+function GroupForm({ group }: { readonly group: BeaconGroup | undefined }): ReactNode {
+  const { libraryEditor, random } = useServices();
+  const runCommand = useCommand();
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(groupInputSchema),
+    mode: 'all',
+    // A field that the user has not touched follows edits that arrive by sync.
+    values: { name: group?.name ?? '', proximityUuid: group?.proximityUuid ?? '' },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { isDirty, isSubmitting, isValid } = formState;
+  const allowLeave = useUnsavedChangesGuard(isDirty);
+  const parentHref = group ? `/beacons/${group.id}` : '/beacons';
+
+  async function saveGroup(input: GroupInput): Promise<void> {
+    if (group) {
+      await libraryEditor.updateGroup(group.id, input);
+      allowLeave();
+      navigateBack(parentHref);
+    } else {
+      const { id } = await libraryEditor.createGroup(input);
+      allowLeave();
+      router.replace(`/beacons/${id}`);
+    }
+  }
+
+  function submitForm(): void {
+    if (!isSubmitting) runCommand(handleSubmit(saveGroup));
+  }
+
+  function generateUuid(): void {
+    const uuid = random.createUuid().toUpperCase();
+    setValue('proximityUuid', uuid, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Screen
+      title={group ? 'Edit group' : 'New group'}
+      backHref={parentHref}
+      footer={
+        <Button
+          label="Save"
+          variant="primary"
+          disabled={!isValid}
+          busy={isSubmitting}
+          onPress={submitForm}
+          grow
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        hint={`Up to ${MAX_NAME_LENGTH} characters`}
+        autoFocus={!group}
+        onSubmit={submitForm}
+      />
+      <Column gap="md">
+        <FormTextField
+          control={control}
+          name="proximityUuid"
+          label="UUID"
+          kind="code"
+          hint="Paste the proximity UUID that your app listens for, or generate a new one."
+          onSubmit={submitForm}
+        />
+        <Row>
+          <Button label="Generate" icon={Dices} onPress={generateUuid} />
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
+
+export const GroupEditorScreen = observer(function GroupEditorScreen(): ReactNode {
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
+  const { library } = useServices();
+  const group = groupId === undefined ? undefined : library.getGroup(groupId);
+  if (groupId !== undefined && !group) return <MissingItemScreen noun="group" />;
+  return <GroupForm key={groupId} group={group} />;
+});
