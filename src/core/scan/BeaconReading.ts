@@ -41,6 +41,8 @@ export interface ReadingDetail extends BeaconReading {
   readonly history: readonly HistoryEntry[];
   /** Null until one complete second has been observed. */
   readonly packetsPerSecond: number | null;
+  /** The exponent that `distanceM` was computed with. */
+  readonly pathLossN: number;
   readonly address: string | null;
   readonly data: Uint8Array | null;
 }

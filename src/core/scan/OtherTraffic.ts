@@ -56,6 +56,7 @@ export class OtherTraffic {
   addPacket({ data, rssi, address }: Packet, nowMs: number, epochMs: number): void {
     if (!hasSignal(rssi)) return;
     const { frame, frameKey } = this.frames.getValue(data, 0, data.length);
+    if (frame.type === 'ibeacon') return;
     if (frame.type === 'none') {
       if (frame.companyId !== undefined && this.wrongCompanyIds.size < MAX_WRONG_COMPANY_ID_COUNT) {
         this.wrongCompanyIds.add(frame.companyId);

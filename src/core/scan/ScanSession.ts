@@ -114,6 +114,11 @@ export class ScanSession {
     });
   }
 
+  /** The published number of iBeacons. */
+  get beaconCount(): number {
+    return PROXIMITIES.reduce((count, name) => count + this.sections[name].length, 0);
+  }
+
   addPacket(packet: Packet): void {
     if (this.scanClock.isPaused) return;
     this.packetCount++;

@@ -45,6 +45,13 @@ export class ScanTargets {
     return this.storedUuids.update(() => uuids);
   }
 
+  /** False if the radio needs a UUID, and neither the choice nor a group supplies one. */
+  isUsableChoice(uuids: readonly string[]): boolean {
+    return (
+      this.dependencies.radio.capabilities.hasRawFrames || this.resolveChoice(uuids).length > 0
+    );
+  }
+
   /**
    * Returns the UUIDs that a scan uses for a choice. An empty choice stays empty (everything nearby)
    * on a radio with raw frames, and otherwise becomes the UUIDs of the first 20 groups.

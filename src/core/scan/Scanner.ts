@@ -1,4 +1,12 @@
-import { action, computedStruct, makeObservable, observable, observableRef, reaction } from 'mobx';
+import {
+  action,
+  compareShallow,
+  computedStruct,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+} from 'mobx';
 
 import type { Proximity } from '../beacon/distance';
 import { BackgroundError } from '../broadcast/Broadcaster';
@@ -116,10 +124,10 @@ export class Scanner {
    * or a newer request supersedes it. After a failure of the radio, no scan runs.
    */
   async startScan(uuids?: readonly string[]): Promise<void> {
-    const { radio, scanTargets, notices } = this.dependencies;
+    const { scanTargets, notices } = this.dependencies;
     const chosenUuids = uuids ? parseTargetUuids(uuids) : this.targetUuids;
     const request = { uuids: scanTargets.resolveChoice(chosenUuids) };
-    if (request.uuids.length === 0 && !radio.capabilities.hasRawFrames) {
+    if (!scanTargets.isUsableChoice(chosenUuids)) {
       throw new UserError('Choose a UUID to scan for', {
         detail: 'This device hears only beacons whose UUID it is given.',
       });
@@ -148,6 +156,13 @@ export class Scanner {
     return this.queue.run(async () => {
       if (!this.request) await this.stopRadio();
     });
+  }
+
+  /** Stores a new choice, and restarts a running scan with it. */
+  async changeTargets(uuids: readonly string[]): Promise<void> {
+    if (compareShallow(uuids, this.targetUuids)) return;
+    if (this.isRequested) await this.startScan(uuids);
+    else await this.dependencies.scanTargets.storeChoice(parseTargetUuids(uuids));
   }
 
   dismissInterruption(): void {

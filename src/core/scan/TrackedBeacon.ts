@@ -131,6 +131,7 @@ export class TrackedBeacon implements BeaconIdentity {
       ...this.getReading(settings),
       history,
       packetsPerSecond: getPacketRate(history, currentSecond),
+      pathLossN: settings.pathLossN,
       address: this.address,
       data: this.data,
     };

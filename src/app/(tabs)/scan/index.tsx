@@ -1,0 +1,1 @@
+export { ScanIndexScreen as default } from '../../../features/scan/ScanRoutes';

@@ -1,0 +1,21 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../ui';
+import { useCommand } from '../shell/useCommand';
+import { useServices } from '../shell/useServices';
+import { useStartScan } from './useStartScan';
+
+/** Follows the request, not the radio, so that a slow start can be cancelled. */
+export const ScanButton = observer(function ScanButton(): ReactNode {
+  const { scanner } = useServices();
+  const runCommand = useCommand();
+  const startScan = useStartScan();
+  return scanner.isRequested ? (
+    <Button label="Stop scan" icon={Square} onPress={() => runCommand(() => scanner.stopScan())} />
+  ) : (
+    <Button label="Start scan" icon={Play} variant="primary" onPress={startScan} />
+  );
+});

@@ -1,0 +1,84 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Disc from 'lucide-react-native/icons/disc-2';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { formatCount, formatInteger } from '../../../core/common/text';
+import { MAX_RECORDED_PACKET_COUNT } from '../../../core/recording/ScanRecorder';
+import { Button, IconButton, ListRow, useConfirm, useIsCompact } from '../../../ui';
+import { useCommand } from '../../shell/useCommand';
+import { useServices } from '../../shell/useServices';
+
+export const RecordButton = observer(function RecordButton(): ReactNode {
+  const { scanner, scanRecorder } = useServices();
+  if (!scanner.isScanning || scanRecorder.phase !== 'empty') return null;
+  return (
+    <Button
+      label="Record"
+      icon={Disc}
+      variant="plain"
+      onPress={() => scanRecorder.startRecording()}
+    />
+  );
+});
+
+/** The recording that is running, or the finished one. */
+export const RecordingRow = observer(function RecordingRow(): ReactNode {
+  const { scanRecorder } = useServices();
+  const runCommand = useCommand();
+  const confirm = useConfirm();
+  const isCompact = useIsCompact();
+  const { packetCount } = scanRecorder;
+
+  async function discardRecording(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard the recording?',
+      message: 'The app keeps no other copy of it.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isConfirmed) scanRecorder.discardRecording();
+  }
+
+  if (scanRecorder.phase === 'recording') {
+    const limit = formatCount(MAX_RECORDED_PACKET_COUNT, 'packet');
+    return (
+      <ListRow
+        icon={isCompact ? undefined : Disc}
+        title="Recording"
+        subtitle={`${formatInteger(packetCount)} of up to ${limit}`}
+        control={
+          <IconButton
+            label="Stop recording"
+            icon={CircleStop}
+            onPress={() => scanRecorder.stopRecording()}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={isCompact ? undefined : FileSpreadsheet}
+      title={`Recorded ${formatCount(packetCount, 'packet')}`}
+      subtitle={`${scanRecorder.isFull ? 'That is the limit. ' : ''}Share the CSV to keep it.`}
+      control={
+        <>
+          <IconButton
+            label="Share recording"
+            icon={Share}
+            onPress={() => runCommand(() => scanRecorder.shareRecording())}
+          />
+          <IconButton
+            label="Discard recording"
+            icon={Trash}
+            onPress={() => runCommand(discardRecording)}
+          />
+        </>
+      }
+    />
+  );
+});
