@@ -1,0 +1,36 @@
+import { hex } from '@scure/base';
+
+import { encodeAdvertisement } from '../../src/core/beacon/encode';
+import type { Lab } from '../Lab';
+import { GRANTED_SETTINGS } from '../system/deviceSettings';
+import { ELEVATOR_BEACON, LOBBY_UUID, RECEPTION_BEACON } from './demoGroups';
+
+// The scanner hears one beacon in each of Immediate, Near and Far.
+const BROADCASTER_POSITION = { x: 1.8, y: 2.5 };
+const SCANNER_POSITION = { x: 3.8, y: 2.5 };
+const FIXED_BEACONS = [
+  { beacon: RECEPTION_BEACON, position: { x: 4.15, y: 2.4 } },
+  { beacon: ELEVATOR_BEACON, position: { x: 0.7, y: 0.6 } },
+];
+
+/** The dev process's part of "Load demo". The first device broadcasts, and the others scan. */
+export function arrangeDemo(lab: Lab): void {
+  lab.air.setNoisy(true);
+  for (const { beacon, position } of FIXED_BEACONS) {
+    const payload = hex.encode(encodeAdvertisement({ ...beacon, uuid: LOBBY_UUID }));
+    lab.removeStation(beacon.label);
+    lab.addFixedBeacons(payload, beacon.label);
+    lab.moveStation(beacon.label, position);
+  }
+
+  const devices = lab.devices.filter(({ host }) => host === 'lab-page');
+  for (const [index, device] of devices.entries()) {
+    const position = [BROADCASTER_POSITION, SCANNER_POSITION][index];
+    if (position) lab.moveStation(device.name, position);
+    device.updateSettings(GRANTED_SETTINGS);
+    lab.emitDeviceEvent(device.name, {
+      type: 'demo',
+      role: index === 0 ? 'broadcaster' : 'scanner',
+    });
+  }
+}

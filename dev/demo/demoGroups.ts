@@ -1,0 +1,27 @@
+import type { ExportedGroup } from '../../src/core/transfer/exportFile';
+
+export const LOBBY_UUID = 'E2C56DB5-DFFB-48D2-B060-D0F5A71096E0';
+
+export const RECEPTION_BEACON = { label: 'Reception', major: 1, minor: 8, measuredPower: -59 };
+export const ELEVATOR_BEACON = { label: 'Elevator', major: 2, minor: 1, measuredPower: -59 };
+
+export const DEMO_GROUPS: readonly ExportedGroup[] = [
+  {
+    name: 'Lobby test',
+    proximityUuid: LOBBY_UUID,
+    beacons: [
+      { label: 'Door', major: 1, minor: 7, measuredPower: -59 },
+      RECEPTION_BEACON,
+      ELEVATOR_BEACON,
+    ],
+  },
+  {
+    name: 'Museum tour',
+    proximityUuid: '5A4BCFCE-174E-4BAC-A814-092E77F6B7E5',
+    beacons: [
+      { label: 'Ticket desk', major: 10, minor: 1, measuredPower: -59 },
+      { label: 'Sculpture hall', major: 10, minor: 2, measuredPower: -62 },
+      { label: 'Gift shop', major: 10, minor: 3, measuredPower: -65 },
+    ],
+  },
+];
