@@ -38,6 +38,8 @@ describe('a rejection', () => {
     ['empty text', ' ', 'The text is empty.'],
     ['prose', 'see attached', 'The text is not JSON.'],
     ['curly quotes', CLEAN_TEXT.replace(/"(.*?)"/g, '“$1”'), 'curly quotes'],
+    ['a Markdown fence', `\`\`\`json\n${CLEAN_TEXT}\n\`\`\``, 'code block'],
+    ['a comment', `// Lobby\n${CLEAN_TEXT}`, 'comments'],
     ['truncated text', CLEAN_TEXT.slice(0, 60), 'cut short'],
     ['a trailing comma', CLEAN_TEXT.replace('-59', '-59,'), 'a comma before'],
     ['UTF-16', decodeAsUtf8(`\uFEFF${CLEAN_TEXT}`, 'utf16le'), 'UTF-8'],

@@ -29,6 +29,13 @@ function getBeaconId(broadcast: Broadcast | null): string | null {
   return broadcast?.source.kind === 'beacon' ? broadcast.source.id : null;
 }
 
+export function showReplacedNotice(notices: Notices, replacedBroadcast: Broadcast): void {
+  notices.showInfo(
+    `${describeBroadcast(replacedBroadcast)} was turned off`,
+    'A device broadcasts one beacon at a time.',
+  );
+}
+
 /** Manual broadcasting, as used by the screens, the watch and links. Follows library edits. */
 export class BroadcastCommands {
   /** The interrupted manual broadcast that the user is offered to resume. */
@@ -86,10 +93,7 @@ export class BroadcastCommands {
     if (!previous || previous.source.kind === 'scenario') return;
     const sourceId = broadcast.source.id;
     if (broadcaster.live?.source.id === sourceId && previous.source.id !== sourceId) {
-      notices.showInfo(
-        `${describeBroadcast(previous)} was turned off`,
-        'A device broadcasts one beacon at a time.',
-      );
+      showReplacedNotice(notices, previous);
     }
   }
 

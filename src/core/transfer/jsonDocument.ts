@@ -1,7 +1,7 @@
 // The envelope that export files and scenario files share: JSON with `format` and `version`.
 import { z } from 'zod';
 
-import { UserError } from '../common/errors';
+import { describeError, UserError } from '../common/errors';
 
 export const MAX_DOCUMENT_BYTE_COUNT = 25_000_000;
 const MAX_QUOTED_VALUE_LENGTH = 48;
@@ -14,16 +14,23 @@ export interface DocumentFormat {
   readonly rejectionMessage: string;
 }
 
+const FORMAT_HINTS = new Map<unknown, string>([
+  ['beacon-groups', 'It is a beacon export: import it under Groups.'],
+  ['beacon-scenario', 'It is a scenario: import it under Scenarios.'],
+]);
+
 const envelopeSchema = z.looseObject({});
 
 export function createRejection(format: DocumentFormat, detail: string): UserError {
   return new UserError(format.rejectionMessage, { detail });
 }
 
-function describeSyntaxError(text: string): string {
+function describeSyntaxError(text: string, syntaxError: unknown): string {
   if (text === '') return 'The text is empty.';
   if (text.includes('\0')) return 'The file is not UTF-8 text. Save it again as UTF-8.';
   if (text.startsWith('{\\rtf')) return 'The file is rich text. Save it again as plain text.';
+  if (text.startsWith('```')) return 'The text is inside a code block. Remove the ``` lines.';
+  if (/^[ \t]*\/[/*]/m.test(text)) return 'The text is not JSON: remove its comments.';
   if (/[{,:]\s*[“”„]|[“”]\s*[:,}]/.test(text)) {
     return 'The text has curly quotes (“ ”). Replace them with straight quotes (").';
   }
@@ -31,7 +38,7 @@ function describeSyntaxError(text: string): string {
     return 'The text is not JSON: it does not end with “}”, so it may have been cut short.';
   }
   if (/,\s*[}\]]/.test(text)) return 'The text is not JSON: it has a comma before “}” or “]”.';
-  return 'The text is not JSON.';
+  return `The text is not JSON. ${describeError(syntaxError).replace(/\s+/g, ' ')}`;
 }
 
 /** Mail and chat tools indent with no-break spaces. Those inside string literals are content. */
@@ -53,8 +60,8 @@ export function parseJson(format: DocumentFormat, rawText: string): unknown {
   const text = rawText.trim();
   try {
     return JSON.parse(replaceNoBreakSpaces(text));
-  } catch {
-    throw createRejection(format, describeSyntaxError(text));
+  } catch (error) {
+    throw createRejection(format, describeSyntaxError(text, error));
   }
 }
 
@@ -62,8 +69,9 @@ export function parseJson(format: DocumentFormat, rawText: string): unknown {
 export function parseDocument(format: DocumentFormat, text: string): Record<string, unknown> {
   const document = envelopeSchema.safeParse(parseJson(format, text)).data;
   if (document?.format !== format.name) {
-    const actualFormat = describeValue(document?.format);
-    throw createRejection(format, `Its format is ${actualFormat}, and must be "${format.name}".`);
+    const detail = `Its format is ${describeValue(document?.format)}, and must be "${format.name}".`;
+    const hint = FORMAT_HINTS.get(document?.format);
+    throw createRejection(format, hint ? `${detail} ${hint}` : detail);
   }
   if (typeof document.version === 'number' && document.version > format.version) {
     throw createRejection(format, `It has a newer version (${document.version}). Update the app.`);
