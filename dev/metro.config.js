@@ -1,0 +1,8 @@
+const { dirname } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source and node_modules are outside this Expo project.
+config.watchFolders = [dirname(__dirname)];
+
+module.exports = config;

@@ -1,0 +1,30 @@
+import { test as base, expect } from '@playwright/test';
+
+import { TestLab } from './TestLab';
+import { keyboardUser, pointerUser, type User } from './user';
+
+interface Fixtures {
+  inputMethod: 'pointer' | 'keyboard';
+  /** The database of the lab's sync server. Null keeps its data in memory. */
+  databaseUrl: string | null;
+  lab: TestLab;
+  user: User;
+}
+
+export const test = base.extend<Fixtures>({
+  inputMethod: ['pointer', { option: true }],
+  databaseUrl: [null, { option: true }],
+
+  user: ({ inputMethod }, provide) =>
+    provide(inputMethod === 'keyboard' ? keyboardUser : pointerUser),
+
+  lab: async ({ browser, databaseUrl }, provide) => {
+    const lab = await TestLab.start(browser, databaseUrl);
+    await provide(lab);
+    const errors = lab.getUnexpectedErrors();
+    await lab.close();
+    expect(errors, 'page errors and console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,1 @@
+export { prepareLabApp as default } from './labApp';
