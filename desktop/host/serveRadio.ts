@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { identifierSchema, measuredPowerSchema, uuidSchema } from '../../src/core/beacon/fields';
+import type { Radio, ScanListener } from '../../src/core/radio/Radio';
+import type {
+  RadioEvents,
+  RadioRequests,
+  SerializedPacket,
+} from '../../src/platform/desktop/radioProtocol';
+import {
+  createSocketRpc,
+  serializeError,
+  type RpcSocket,
+} from '../../src/platform/desktop/socketRpc';
+
+const beaconSchema = z.object({
+  uuid: uuidSchema,
+  major: identifierSchema,
+  minor: identifierSchema,
+  measuredPower: measuredPowerSchema,
+});
+
+/**
+ * Serves `radio` to the `RemoteRadio` at the other end of an open, authenticated socket. When the
+ * socket closes, the advertisement and the scan that this client started end.
+ */
+export function serveRadio(radio: Radio, socket: RpcSocket): void {
+  let ownsAdvertisement = false;
+  let ownsScan = false;
+
+  const client = createSocketRpc<RadioEvents, RadioRequests>(socket, {
+    getStatus: () => radio.getStatus(),
+    requestAccess: (activity) => radio.requestAccess(activity),
+    advertise: (beacon) => {
+      ownsAdvertisement = true;
+      return radio.advertise(beaconSchema.parse(beacon));
+    },
+    stopAdvertising: () => radio.stopAdvertising(),
+    startScan: (scanId, uuids) => {
+      ownsScan = true;
+      return radio.startScan(uuids, createScanListener(scanId));
+    },
+    stopScan: () => radio.stopScan(),
+  });
+
+  function sendEvent<Name extends keyof RadioEvents>(
+    name: Name,
+    ...args: Parameters<RadioEvents[Name]>
+  ): void {
+    if (!client.$closed) void client.$callRaw({ method: name, args, event: true });
+  }
+
+  function createScanListener(scanId: number): ScanListener {
+    // The packets of one event loop iteration share a message.
+    const batch: SerializedPacket[] = [];
+    return {
+      onPacket: ({ data, rssi, address }) => {
+        if (batch.length === 0) setImmediate(() => sendEvent('onPackets', scanId, batch.splice(0)));
+        batch.push([Buffer.from(data).toString('hex'), rssi, address]);
+      },
+      onRangedBeacon: (beacon) => sendEvent('onRangedBeacon', scanId, beacon),
+      onError: (error) => sendEvent('onScanError', scanId, serializeError(error)),
+    };
+  }
+
+  const subscriptions = [
+    radio.onStatusChange((status) => sendEvent('onStatusChange', status)),
+    radio.onAdvertisingLost((error) => sendEvent('onAdvertisingLost', serializeError(error))),
+  ];
+  // A "close" event follows every "error" event.
+  socket.addEventListener('error', () => undefined);
+  socket.addEventListener('close', () => {
+    client.$close();
+    for (const unsubscribe of subscriptions) unsubscribe();
+    // No client remains to receive a rejection.
+    if (ownsAdvertisement) radio.stopAdvertising().catch(() => undefined);
+    if (ownsScan) radio.stopScan().catch(() => undefined);
+  });
+}

@@ -1,0 +1,4 @@
+import { runCli } from './cli/runCli';
+import { openSystemRadio } from './radio/openSystemRadio';
+
+void runCli(openSystemRadio);
