@@ -39,6 +39,7 @@ export class VirtualDevice {
   notifications: readonly RegionEvent[] = [];
 
   private connectionCount = 0;
+  private hasConnected = false;
   private readonly stopBackgroundScan: Unsubscribe | null = null;
 
   constructor({ air, clock, name, kind, host, position }: Options) {
@@ -74,9 +75,9 @@ export class VirtualDevice {
     }
   }
 
-  /** False for a device whose own window is closed. It keeps its state for the next visit. */
+  /** False for a device whose own window was closed. It keeps its state for the next visit. */
   get isPresent(): boolean {
-    return this.host === 'lab-page' || this.connectionCount > 0;
+    return this.host === 'lab-page' || this.connectionCount > 0 || !this.hasConnected;
   }
 
   getState(): DeviceState {
@@ -102,6 +103,7 @@ export class VirtualDevice {
   /** Records that an app uses this device, until the returned function is called. */
   addConnection(): Unsubscribe {
     this.connectionCount++;
+    this.hasConnected = true;
     return action(() => void this.connectionCount--);
   }
 
