@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, reaction } from 'mobx';
+import { action, makeObservable, observable, reaction, runInAction } from 'mobx';
 
 import type { Clock } from '../common/Clock';
 import type { Unsubscribe } from '../common/Emitter';
@@ -27,6 +27,8 @@ export class ScanRecorder {
   phase: 'empty' | 'recording' | 'finished' = 'empty';
   /** Updated a few times a second. */
   packetCount = 0;
+  /** True from the first recorded packet until the recording is shared or discarded. */
+  hasUnsharedData = false;
 
   private readonly dependencies: Dependencies;
   private readonly writer: RecordingWriter;
@@ -41,6 +43,7 @@ export class ScanRecorder {
     makeObservable<this, 'flushRows'>(this, {
       phase: observable,
       packetCount: observable,
+      hasUnsharedData: observable,
       startRecording: action,
       stopRecording: action,
       discardRecording: action,
@@ -62,7 +65,8 @@ export class ScanRecorder {
       scanner.onSighting((sighting) => this.addSighting(sighting)),
       clock.setInterval(() => this.flushRows(), FLUSH_INTERVAL_MS),
       reaction(
-        () => scanner.isScanning,
+        // A change of targets restarts the scan, but does not end the recording.
+        () => scanner.isScanning || scanner.isRequested,
         () => this.stopRecording(),
       ),
     ];
@@ -81,18 +85,20 @@ export class ScanRecorder {
   discardRecording(): void {
     this.stopRecording();
     this.phase = 'empty';
+    this.hasUnsharedData = false;
     this.chunks = [];
     this.receivedCount = 0;
     this.packetCount = 0;
   }
 
-  shareRecording(): Promise<void> {
+  async shareRecording(): Promise<void> {
     const timestamp = new Date(this.startedAt).toISOString().replace(/\.\d+/, '');
     const file = {
       fileName: createFileName(`scan ${timestamp}`, 'csv'),
       text: RECORDING_HEADER + this.chunks.join(''),
     };
-    return this.dependencies.files.shareTextFile(file, CSV_MIME_TYPE);
+    await this.dependencies.files.shareTextFile(file, CSV_MIME_TYPE);
+    runInAction(() => (this.hasUnsharedData = false));
   }
 
   private addSighting(sighting: Sighting): void {
@@ -106,7 +112,9 @@ export class ScanRecorder {
   }
 
   private flushRows(): void {
-    if (this.receivedCount > this.packetCount) this.chunks.push(this.writer.takeText());
+    if (this.receivedCount === this.packetCount) return;
+    this.chunks.push(this.writer.takeText());
+    this.hasUnsharedData = true;
     this.packetCount = this.receivedCount;
   }
 }

@@ -56,6 +56,7 @@ export class Scanner {
 
   private request: ScanRequest | null = null;
   private confirmedRequest: ScanRequest | null = null;
+  private interruptionCount = 0;
   private readonly dependencies: Dependencies;
   private readonly queue = new SerialQueue();
   private readonly sightings = new Emitter<Sighting>();
@@ -84,9 +85,10 @@ export class Scanner {
     reaction(
       () => access.getBlocker('scan'),
       (blocker, previousBlocker) => {
-        if (!blocker || previousBlocker || !this.request) return;
+        if (!blocker || previousBlocker) return;
         // RadioAccess logs the loss of Bluetooth, once for the scan and the broadcast together.
-        if (!findBluetoothBlocker(access.status)) this.logError(BLOCKER_TITLES[blocker]);
+        const isLogged = findBluetoothBlocker(access.status) !== null;
+        if (this.request && !isLogged) this.logError(BLOCKER_TITLES[blocker]);
         this.interrupt(BLOCKER_TITLES[blocker]);
       },
     );
@@ -176,15 +178,20 @@ export class Scanner {
     await access.requireAccess('scan');
     if (this.request !== request) return;
 
+    // The radio call ends the previous scan, whether it succeeds or fails.
+    this.endSession();
     const session = new ScanSession(request.uuids, {
       clock,
       settings,
       onSighting: (sighting) => this.sightings.emit(sighting),
       onBeaconEvent: (event) => this.logBeaconEvent(event),
     });
+    const initialInterruptionCount = this.interruptionCount;
     await this.startRadio(request, session);
-    if (this.request !== request) return;
-    this.beginSession(session);
+    // A confirmation that arrives after an interruption is out of date. A request that was merely
+    // superseded is running, and stays so if the queued stop fails.
+    if (this.interruptionCount !== initialInterruptionCount) return;
+    this.beginSession(request, session);
     this.followLifecycle();
   }
 
@@ -207,6 +214,7 @@ export class Scanner {
     } catch (error) {
       this.logError(error);
       if (!this.request && this.isScanning) this.setRequest(this.confirmedRequest);
+      this.followLifecycle();
       throw error;
     }
   }
@@ -232,13 +240,16 @@ export class Scanner {
   }
 
   private failRequest(request: ScanRequest, error: unknown): void {
-    if (this.request !== request) return;
+    if (this.request !== request && this.confirmedRequest !== request) return;
     this.logError(error);
-    this.interrupt(describeError(error));
+    if (this.request === request) this.interrupt(describeError(error));
+    else this.endSession(describeError(error));
   }
 
   private interrupt(reason: string): void {
+    this.interruptionCount++;
     this.endSession(reason);
+    if (!this.request) return;
     // stopRadio logs its own failure.
     this.stopScan().catch(() => undefined);
     this.interruptionReason = reason;
@@ -249,10 +260,9 @@ export class Scanner {
     this.interruptionReason = null;
   }
 
-  private beginSession(session: ScanSession): void {
-    this.endSession();
+  private beginSession(request: ScanRequest, session: ScanSession): void {
     this.session = session;
-    this.confirmedRequest = this.request;
+    this.confirmedRequest = request;
     this.dependencies.log.addEvent(createScanStartedEvent(session.targetUuids));
     this.setPaused(false);
   }

@@ -1,14 +1,24 @@
 import Activity from 'lucide-react-native/icons/activity';
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactNode } from 'react';
 
-import { DetailPlaceholder, EmptyState, StackLayout, useIsWide } from '../../ui';
+import {
+  confirmBeforeUnload,
+  DetailPlaceholder,
+  EmptyState,
+  StackLayout,
+  useIsWide,
+} from '../../ui';
+import { useServices } from '../shell/useServices';
 import { DashboardScreen } from './dashboard/DashboardScreen';
 
 const DASHBOARD_PANE_WIDTH = 420;
 
-export function ScanLayout(): ReactNode {
+export const ScanLayout = observer(function ScanLayout(): ReactNode {
+  const { hasUnsharedData } = useServices().scanRecorder;
+  useEffect(() => (hasUnsharedData ? confirmBeforeUnload() : undefined), [hasUnsharedData]);
   return <StackLayout listPane={<DashboardScreen />} listPaneWidth={DASHBOARD_PANE_WIDTH} />;
-}
+});
 
 export function ScanIndexScreen(): ReactNode {
   if (!useIsWide()) return <DashboardScreen />;
