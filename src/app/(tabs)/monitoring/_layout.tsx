@@ -1,0 +1,1 @@
+export { MonitoringLayout as default } from '../../../features/monitoring/MonitoringLayout';
