@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-import path from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -11,52 +10,44 @@ let buildDirectory;
 
 beforeAll(async () => {
   buildDirectory = await createBuildDirectory();
+  await runTool('swift', ['build', ...getPackageOptions()]);
 });
 
 afterAll(() => rm(buildDirectory, { recursive: true }));
 
-async function compileRunner(runnerName, sourcePaths) {
-  const binaryPath = path.join(buildDirectory, runnerName);
-  const runnerPath = path.join(__dirname, `${runnerName}.swift`);
-  await runTool('swiftc', ['-swift-version', '5', ...sourcePaths, runnerPath, '-o', binaryPath]);
-  return binaryPath;
+function getPackageOptions() {
+  return ['--package-path', __dirname, '--scratch-path', buildDirectory];
+}
+
+function runExecutable(commandLine, input = '') {
+  return runTool('swift', ['run', '--skip-build', ...getPackageOptions(), ...commandLine], {
+    input,
+  });
 }
 
 describe('the watch app’s WatchModel', () => {
-  let binaryPath;
+  let observationsByCase;
 
   beforeAll(async () => {
-    binaryPath = await compileRunner('WatchModelRunner', [
-      'targets/watch/Model/Messages.swift',
-      'targets/watch/Model/WatchModel.swift',
-    ]);
+    const input = JSON.stringify(WATCH_CASES.map(({ steps }) => steps));
+    observationsByCase = JSON.parse(await runExecutable(['WatchModelRunner'], input));
   });
 
-  it.each(WATCH_CASES)('$name', async ({ steps, expectedObservations }) => {
-    const output = await runTool(binaryPath, [], { input: JSON.stringify(steps) });
-
+  it.each(WATCH_CASES)('$name', (watchCase) => {
     // JSONEncoder omits nil fields.
-    const observations = JSON.parse(output).map((observation) => ({
+    const observations = observationsByCase[WATCH_CASES.indexOf(watchCase)].map((observation) => ({
       status: null,
       failure: null,
       ...observation,
       commands: observation.commands.map((text) => JSON.parse(text)),
     }));
-    expect(observations).toMatchObject(expectedObservations);
+    expect(observations).toMatchObject(watchCase.expectedObservations);
   });
 });
 
 describe('the phone’s CommandDispatcher', () => {
-  let binaryPath;
-
-  beforeAll(async () => {
-    binaryPath = await compileRunner('CommandDispatcherRunner', [
-      'modules/watch-link/ios/CommandDispatcher.swift',
-    ]);
-  });
-
   async function collectReplies(handlerName) {
-    const output = await runTool(binaryPath, [handlerName]);
+    const output = await runExecutable(['CommandDispatcherRunner', handlerName]);
     return output
       .trim()
       .split('\n')
