@@ -1,5 +1,4 @@
-import { CODE_RESEND_INTERVAL_MS } from '../../src/core/sync/protocol';
-import { DAY_MS, HOUR_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { createRateLimitError } from '../errors';
 import type { AddressState } from '../Store';
 
@@ -13,7 +12,7 @@ export const ADDRESS_HISTORY_MS = DAY_MS;
 
 const FAILURE_LIMIT: RollingLimit = { maxCount: 20, windowMs: DAY_MS };
 const SEND_LIMITS: readonly RollingLimit[] = [
-  { maxCount: 1, windowMs: CODE_RESEND_INTERVAL_MS },
+  { maxCount: 1, windowMs: MINUTE_MS },
   { maxCount: 5, windowMs: HOUR_MS },
   { maxCount: 10, windowMs: DAY_MS },
 ];

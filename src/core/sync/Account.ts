@@ -1,4 +1,5 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import { z } from 'zod';
 
 import { Emitter } from '../common/Emitter';
 import { UserError } from '../common/errors';
@@ -12,17 +13,19 @@ import { SessionStore, type Session } from './SessionStore';
 import { hasErrorCode, type SyncClient } from './SyncClient';
 import { SyncLoop } from './SyncLoop';
 
+export const signInSchema = z.object({ serverUrl: serverUrlSchema, email: emailSchema });
+
+type SignInInput = Readonly<z.output<typeof signInSchema>>;
+
 /** A code that was sent and has not been entered yet. */
-export interface CodeRequest {
-  readonly serverUrl: string;
-  readonly email: string;
+export interface CodeRequest extends SignInInput {
   readonly challengeId: string;
 }
 
 export type AccountState =
   | { readonly phase: 'signed-out' }
   /** The code was right, but the library has another owner. Nothing is sent in this phase. */
-  | { readonly phase: 'choosing'; readonly session: Session }
+  | { readonly phase: 'choosing'; readonly session: Session; readonly previousOwner: Owner }
   | { readonly phase: 'signed-in'; readonly session: Session; readonly loop: SyncLoop };
 
 type Dependencies = Pick<
@@ -44,6 +47,7 @@ export class Account {
   private readonly dependencies: Dependencies;
   private readonly sessionStore: SessionStore;
   private readonly sessionChanges = new Emitter<Owner | null>();
+  private lastSignInInput: SignInInput | null = null;
 
   /** Reports the user after a sign-in, and null after a sign-out, a 401 or an account deletion. */
   readonly onSessionChange = this.sessionChanges.subscribe;
@@ -67,9 +71,17 @@ export class Account {
     if (session && ownership.isOwnedBy(session)) this.startLoop(session);
   }
 
-  async requestSignInCode(input: { serverUrl: string; email: string }): Promise<void> {
-    const serverUrl = serverUrlSchema.parse(input.serverUrl);
-    const email = emailSchema.parse(input.email);
+  /** Returns the initial values of the sign-in form. */
+  getSignInDefaults(): SignInInput {
+    const { ownership, syncPlatform } = this.dependencies;
+    const lastUsed = this.lastSignInInput ?? ownership.owner;
+    const serverUrl = lastUsed?.serverUrl ?? syncPlatform.defaultServerUrl ?? '';
+    return { serverUrl, email: lastUsed?.email ?? '' };
+  }
+
+  async requestSignInCode(input: SignInInput): Promise<void> {
+    this.lastSignInInput = signInSchema.parse(input);
+    const { serverUrl, email } = this.lastSignInInput;
     const { challengeId } = await this.callServer(serverUrl, (client, signal) =>
       client.requestCode(email, signal),
     );
@@ -85,10 +97,12 @@ export class Account {
     );
     const session = { serverUrl, email, ...credentials };
     const isCancelled = this.codeRequest !== codeRequest;
-    if (isCancelled) await this.revokeSession(session);
-    else if (await this.dependencies.ownership.claimLibrary(session))
-      await this.beginSession(session);
-    else this.setState({ phase: 'choosing', session });
+    if (isCancelled) return this.revokeSession(session);
+
+    const { ownership } = this.dependencies;
+    const owner = await ownership.claimLibrary(session);
+    if (ownership.isOwnedBy(session)) await this.beginSession(session);
+    else this.setState({ phase: 'choosing', session, previousOwner: owner });
   }
 
   /** Completes a sign-in in the `choosing` phase. `signOut` cancels it. */

@@ -37,6 +37,10 @@ export class Outbox {
     return this.rejectedRowsByKey.size;
   }
 
+  get unsentCount(): number {
+    return this.pendingCount + this.rejectedCount;
+  }
+
   listRejectedRows(): RejectedRow[] {
     this.atom.reportObserved();
     return [...this.rejectedRowsByKey.values()];

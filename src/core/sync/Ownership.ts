@@ -42,14 +42,14 @@ export class Ownership {
     return this.owner?.serverUrl === serverUrl && this.owner.userId === userId;
   }
 
-  /** Gives the library to `owner` if that needs no decision, and returns whether `owner` has it. */
-  async claimLibrary(owner: Owner): Promise<boolean> {
+  /** Gives the library to `claimant` if it is unowned or empty. Returns its owner afterwards. */
+  async claimLibrary(claimant: Owner): Promise<Owner> {
     const { database, library, replica } = this.dependencies;
-    const { pendingCount, rejectedCount } = replica.outbox;
-    const isEmpty = library.rowCount + pendingCount + rejectedCount === 0;
-    if (!this.owner) await database.transact((changes) => this.stageOwner(changes, owner));
-    else if (isEmpty && !this.isOwnedBy(owner)) await this.transferLibrary(owner, 'replace');
-    return this.isOwnedBy(owner);
+    const isEmpty = library.rowCount === 0 && replica.outbox.unsentCount === 0;
+    if (this.owner && !isEmpty) return this.owner;
+    if (this.owner) await this.transferLibrary(claimant, 'replace');
+    else await database.transact((changes) => this.stageOwner(changes, claimant));
+    return claimant;
   }
 
   transferLibrary(owner: Owner, mode: TransferMode): Promise<void> {

@@ -7,7 +7,6 @@ import { syncRowSchema } from './syncRow';
 export const MAX_BATCH_ROW_COUNT = 500;
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
-export const CODE_RESEND_INTERVAL_MS = 60_000;
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter one e-mail address, such as name@example.com';
