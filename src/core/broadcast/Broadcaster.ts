@@ -148,7 +148,12 @@ export class Broadcaster {
   private async advertise(request: Broadcast): Promise<void> {
     const { radio, access, clock } = this.dependencies;
     this.lastAdvertisedAtMs = clock.getMonotonicMs();
-    await limitRadioCall(clock, radio.advertise(request.beacon));
+    const confirmation = radio.advertise(request.beacon).catch((error: unknown) => {
+      // A refusal also ends the previous advertisement. After a timeout that is not known.
+      this.setLive(null, describeError(error));
+      throw error;
+    });
+    await limitRadioCall(clock, confirmation);
     // A confirmation that arrives after a power-off is out of date.
     if (access.status.bluetooth === 'on') this.setLive(request);
   }
