@@ -14,6 +14,15 @@ export default defineConfig({
         },
       },
       {
+        // The "unit" project runs the same files on a slice of the inputs.
+        test: {
+          name: 'stress',
+          include: ['test/stress/*.test.ts'],
+          env: { WALK_ACTION_COUNT: '100000', FUZZ_INPUT_COUNT: '1000000' },
+          testTimeout: 1_800_000,
+        },
+      },
+      {
         test: {
           name: 'native',
           include: ['test/native/**/*.test.ts'],
