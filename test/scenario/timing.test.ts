@@ -58,6 +58,12 @@ test('a radio slower than a step logs the missed step and keeps the schedule', a
   expect(log.events.find(({ type }) => type === 'error').message).toContain('step 2');
 });
 
+test('a missed last step is logged too', async () => {
+  const { log } = await recordAir({ steps: createSequence(2, 1) }, { latencyMs: 2200 });
+
+  expect(log.events.find(({ type }) => type === 'error').message).toContain('step 2');
+});
+
 test('a change of the wall clock does not move a step', async () => {
   const { scenarioPlayer } = await createServices();
   await scenarioPlayer.play('id', WALK);

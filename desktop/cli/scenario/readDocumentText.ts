@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { getSystemErrorMap } from 'node:util';
 
 import { describeError, UserError } from '../../../src/core/common/errors';
 import { assertFileSize } from '../../../src/core/system/Files';
@@ -19,9 +18,7 @@ export async function readDocumentText(context: CliContext, path: string): Promi
     }
   } catch (cause) {
     if (cause instanceof UserError) throw cause;
-    const { errno = 0 } = cause as NodeJS.ErrnoException;
-    const detail = getSystemErrorMap().get(errno)?.[1] ?? describeError(cause);
-    throw new UserError(`Could not read ${path}`, { detail, cause });
+    throw new UserError(`Could not read ${path}`, { detail: describeError(cause), cause });
   }
   return Buffer.concat(chunks).toString('utf8');
 }

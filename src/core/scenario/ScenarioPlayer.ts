@@ -1,12 +1,13 @@
 import { action, compareStructural, computed, makeObservable, observableRef, reaction } from 'mobx';
 
-import { BackgroundError, type Broadcast, type Broadcaster } from '../broadcast/Broadcaster';
+import { BackgroundError, type Broadcaster } from '../broadcast/Broadcaster';
 import type { Clock } from '../common/Clock';
 import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { BLOCKER_TITLES, findBluetoothBlocker } from '../radio/blockers';
 import type { Radio } from '../radio/Radio';
 import type { RadioAccess } from '../radio/RadioAccess';
+import { isRadioSuspended } from '../radio/radioCalls';
 import type { AppLifecycle } from '../system/AppLifecycle';
 import type { Scenario } from './model';
 import type { Playback, PlaybackEvent } from './Playback';
@@ -41,7 +42,7 @@ export class ScenarioPlayer {
   readonly onEvent = this.events.subscribe;
 
   constructor(dependencies: Dependencies) {
-    const { access, broadcaster, lifecycle } = dependencies;
+    const { access, broadcaster, lifecycle, radio } = dependencies;
     this.dependencies = dependencies;
     makeObservable<this, 'setPlayback'>(this, {
       playback: observableRef,
@@ -58,7 +59,7 @@ export class ScenarioPlayer {
       },
     );
     lifecycle.onForegroundChange(() => {
-      if (this.isSuspended()) this.pauseClock('The app went to the background');
+      if (isRadioSuspended(radio, lifecycle)) this.pauseClock('The app went to the background');
     });
     reaction(
       () => broadcaster.requested?.source,
@@ -127,10 +128,13 @@ export class ScenarioPlayer {
 
   /** Calls `start` after the permission prompts, unless another command arrived meanwhile. */
   private async runWithAccess(start: () => void): Promise<void> {
+    const { access, lifecycle, radio } = this.dependencies;
     const generation = ++this.generation;
-    await this.dependencies.access.requireAccess('broadcast');
+    await access.requireAccess('broadcast');
     if (generation !== this.generation) return;
-    if (this.isSuspended()) throw new BackgroundError('Open the app to play a scenario');
+    if (isRadioSuspended(radio, lifecycle)) {
+      throw new BackgroundError('Open the app to play a scenario');
+    }
     start();
   }
 
@@ -143,7 +147,10 @@ export class ScenarioPlayer {
       onRequest: (current) => this.setPlayback({ ...playback, current, pause: null }),
       onConfirmation: (scheduled) => this.reportStep(playback, scheduled),
       onFailure: (error) => this.handleFailure(error),
-      onFinish: () => void this.end('finished'),
+      onFinish: () => {
+        this.reportMissedSteps(playback.timeline, playback.timeline.durationMs);
+        void this.end('finished');
+      },
     });
     this.scheduler.advance();
   }
@@ -180,14 +187,20 @@ export class ScenarioPlayer {
   }
 
   private reportStep({ scenario, timeline }: Playback, scheduled: ScheduledStep): void {
+    // The broadcaster also resolves a request that another caller has superseded.
     this.endIfOverridden();
     if (!this.scheduler || scheduled.endMs <= this.reportedUntilMs) return;
-    const firstMissed =
-      scheduled.startMs > this.reportedUntilMs && timeline.findStep(this.reportedUntilMs);
     const elapsedMs = this.scheduler.getElapsedMs();
+    this.reportMissedSteps(timeline, scheduled.startMs);
     this.reportedUntilMs = scheduled.endMs;
-    if (firstMissed) this.events.emit({ type: 'steps-missed', firstMissed });
     this.events.emit({ type: 'step-started', scenario, scheduled, elapsedMs });
+  }
+
+  private reportMissedSteps(timeline: Timeline, untilMs: number): void {
+    const firstMissed = timeline.findStep(this.reportedUntilMs);
+    if (firstMissed && firstMissed.startMs < untilMs) {
+      this.events.emit({ type: 'steps-missed', firstMissed });
+    }
   }
 
   private handleFailure(error: unknown): void {
@@ -202,11 +215,6 @@ export class ScenarioPlayer {
     } catch (error) {
       this.events.emit({ type: 'failed', error });
     }
-  }
-
-  private isSuspended(): boolean {
-    const { radio, lifecycle } = this.dependencies;
-    return !radio.capabilities.runsInBackground && !lifecycle.isForeground();
   }
 
   private clearPlayback(): void {

@@ -78,5 +78,5 @@ export function describeStepStart({ scenario, scheduled }: StepStart): string {
 
 export function describeMissedSteps(firstMissed: ScheduledStep): string {
   const stepNumber = formatInteger(firstMissed.stepIndex + 1);
-  return `This device was too busy to start step ${stepNumber} in time. The scenario continues with the step that is due.`;
+  return `Step ${stepNumber} was missed, because this device or its radio stalled. The scenario jumped ahead to keep its schedule.`;
 }

@@ -1,4 +1,4 @@
-import { describeBroadcast } from '../broadcast/Broadcaster';
+import { showReplacedNotice } from '../broadcast/BroadcastCommands';
 import type { CoreServices } from '../createCoreServices';
 import { describeMissedSteps, describeStepStart } from './describe';
 import type { PlaybackEvent } from './Playback';
@@ -19,10 +19,7 @@ export function reportPlaybackEvent(event: PlaybackEvent, { log, notices }: Core
     case 'steps-missed':
       return log.addEvent({ type: 'error', message: describeMissedSteps(event.firstMissed) });
     case 'broadcast-replaced':
-      return notices.showInfo(
-        `${describeBroadcast(event.broadcast)} was turned off`,
-        'A device broadcasts one beacon at a time.',
-      );
+      return showReplacedNotice(notices, event.broadcast);
     case 'failed':
       return notices.showError(event.error);
     case 'ended': {

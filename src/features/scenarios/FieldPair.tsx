@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Column, Row, useIsCompact } from '../../ui';
+import { Row, useFontScale } from '../../ui';
 
-/** Two fields side by side, or stacked when the text is large. */
-export function FieldPair({
-  children: [first, second],
-}: {
+const MIN_FIELD_WIDTH = 136;
+
+interface Props {
   readonly children: readonly [ReactNode, ReactNode];
-}): ReactNode {
-  const isCompact = useIsCompact();
-  const Container = isCompact ? Column : Row;
+}
+
+/** Two fields side by side, or stacked where they do not fit. */
+export function FieldPair({ children: [first, second] }: Props): ReactNode {
+  const style = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
   return (
-    <Container gap="md" align="stretch">
-      <Column fill={!isCompact}>{first}</Column>
-      <Column fill={!isCompact}>{second}</Column>
-    </Container>
+    <Row wrap gap="md" align="flex-start">
+      <View style={style}>{first}</View>
+      <View style={style}>{second}</View>
+    </Row>
   );
 }

@@ -1,108 +1,77 @@
 import { router } from 'expo-router';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { UserError } from '../../core/common/errors';
+import { describeStep } from '../../core/scenario/describe';
 import type { Scenario } from '../../core/scenario/model';
 import { parseScenarioFile } from '../../core/scenario/scenarioFile';
-import { MAX_DOCUMENT_BYTE_COUNT } from '../../core/transfer/jsonDocument';
-import {
-  Banner,
-  Button,
-  Column,
-  Panel,
-  Screen,
-  Text,
-  TextField,
-  useUnsavedChangesGuard,
-} from '../../ui';
-import { useCommand } from '../shell/useCommand';
+import { Button, ListRow, Screen, SectionLabel, Text, VirtualList } from '../../ui';
 import { useServices } from '../shell/useServices';
+import { DocumentImportScreen, type PreviewControls } from '../transfer/DocumentImportScreen';
 import { PlayerDisplay } from './PlayerDisplay';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
 import { useExclusiveCommand } from './useExclusiveCommand';
 
-export function ScenarioImportScreen(): ReactNode {
-  const { files, scenarioStore } = useServices();
-  const runCommand = useCommand();
-  const runExclusiveCommand = useExclusiveCommand();
-  const [pastedText, setPastedText] = useState('');
-  const [scenario, setScenario] = useState<Scenario | null>(null);
-  const [rejection, setRejection] = useState<UserError | null>(null);
-  const allowLeave = useUnsavedChangesGuard(pastedText !== '');
+interface PreviewProps extends PreviewControls {
+  readonly scenario: Scenario;
+}
 
-  async function previewText(readText: () => Promise<string | undefined>): Promise<void> {
-    setRejection(null);
-    try {
-      const text = await readText();
-      if (text !== undefined) setScenario(parseScenarioFile(text));
-    } catch (error) {
-      if (!(error instanceof UserError)) throw error;
-      setRejection(error);
-    }
-  }
+function ScenarioPreview({ scenario, onBack, allowLeave }: PreviewProps): ReactNode {
+  const { scenarioStore } = useServices();
+  const runCommand = useExclusiveCommand();
 
-  async function importScenario(importedScenario: Scenario): Promise<void> {
-    const scenarioId = await scenarioStore.addScenario(importedScenario);
+  async function importScenario(): Promise<void> {
+    const scenarioId = await scenarioStore.addScenario(scenario);
     allowLeave();
     router.replace(getScenarioHref(scenarioId));
   }
 
-  if (scenario) {
-    return (
-      <Screen
-        title="Import scenario"
-        onBack={() => setScenario(null)}
-        footer={
-          <Button
-            label="Add scenario"
-            variant="primary"
-            grow
-            onPress={() => runExclusiveCommand(() => importScenario(scenario))}
-          />
-        }
-      >
-        <Column>
-          <Text variant="heading" headingLevel={2}>
-            {scenario.name}
-          </Text>
-          <PlayerDisplay scenario={scenario} playback={null} />
-        </Column>
-      </Screen>
-    );
-  }
-  const readFile = async (): Promise<string | undefined> =>
-    (await files.openTextFile(MAX_DOCUMENT_BYTE_COUNT))?.text;
   return (
     <Screen
-      title="Import scenario"
-      backHref={SCENARIOS_HREF}
+      title="Preview"
+      onBack={onBack}
+      scroll={false}
       footer={
         <Button
-          label="Preview"
+          label="Add scenario"
           variant="primary"
           grow
-          disabled={pastedText === ''}
-          onPress={() => runCommand(() => previewText(async () => pastedText))}
+          onPress={() => runCommand(importScenario)}
         />
       }
     >
-      {rejection && <Banner tone="danger" title={rejection.message} detail={rejection.detail} />}
-      <Panel padded>
-        <Button
-          label="Open a file"
-          icon={FolderOpen}
-          onPress={() => runCommand(() => previewText(readFile))}
-        />
-        <TextField
-          label="Or paste a scenario"
-          kind="code"
-          multiline
-          numberOfLines={8}
-          value={pastedText}
-          onChangeText={setPastedText}
-        />
-      </Panel>
+      <VirtualList
+        items={scenario.steps}
+        getKey={(_, index) => String(index)}
+        header={
+          <>
+            <Text variant="heading" headingLevel={2}>
+              {scenario.name}
+            </Text>
+            <PlayerDisplay scenario={scenario} playback={null} />
+            <SectionLabel>Steps</SectionLabel>
+          </>
+        }
+        renderItem={(step, index) => (
+          <ListRow
+            title={`${index + 1}. ${describeStep(step)}`}
+            subtitle={step.beacon?.proximityUuid}
+          />
+        )}
+      />
     </Screen>
+  );
+}
+
+export function ScenarioImportScreen(): ReactNode {
+  return (
+    <DocumentImportScreen
+      title="Import scenario"
+      backHref={SCENARIOS_HREF}
+      introduction="Add a scenario that you or a teammate exported or wrote. You see its steps before it is added."
+      fieldLabel="Scenario text"
+      placeholder={'{"format":"beacon-scenario", …}'}
+      parseText={parseScenarioFile}
+      renderPreview={(scenario, controls) => <ScenarioPreview scenario={scenario} {...controls} />}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Layers from 'lucide-react-native/icons/layers';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
 import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -44,13 +44,8 @@ const ScenarioRow = observer(function ScenarioRow({
           onPress={() => runCommand(() => (isActive ? player.stop() : player.play(id, scenario)))}
         />
       }
-    >
-      {isActive && (
-        <Row>
-          <Badge {...badge} />
-        </Row>
-      )}
-    </ListRow>
+      badges={isActive && <Badge {...badge} />}
+    />
   );
 });
 
@@ -95,7 +90,7 @@ export const ScenarioListScreen = observer(function ScenarioListScreen(): ReactN
         renderItem={(scenario) => <ScenarioRow scenario={scenario} />}
         empty={
           <EmptyState
-            icon={Footprints}
+            icon={Route}
             title="No scenarios yet"
             description="A scenario plays beacons and silences in order, so your app sees a whole visit while you sit still. The quickest start is from a group."
           />

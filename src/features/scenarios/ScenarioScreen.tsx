@@ -3,6 +3,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,9 +33,14 @@ import { PlayerDisplay } from './PlayerDisplay';
 import { getScenarioHref, getStepHref, SCENARIOS_HREF } from './routes';
 import { ScenarioNotFound } from './ScenarioNotFound';
 import { StepRow } from './StepRow';
+import { useFollowMovedStep } from './useFollowMovedStep';
 
 interface Props {
   readonly scenario: StoredScenario;
+}
+
+function openDetailsEditor(scenarioId: string): void {
+  router.navigate(`${getScenarioHref(scenarioId)}/edit`);
 }
 
 function HeaderActions({ scenario }: Props): ReactNode {
@@ -50,23 +56,23 @@ function HeaderActions({ scenario }: Props): ReactNode {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await scenarioStore.deleteScenario(scenario.id);
     navigateBack(SCENARIOS_HREF);
+    await scenarioStore.deleteScenario(scenario.id);
   }
 
   return (
     <>
       <IconButton
-        label="Edit name and repeat"
+        label="Edit scenario"
         icon={Pencil}
-        onPress={() => router.navigate(`${getScenarioHref(scenario.id)}/edit`)}
+        onPress={() => openDetailsEditor(scenario.id)}
       />
       <IconButton label="Delete scenario" icon={Trash} onPress={() => runCommand(deleteScenario)} />
     </>
   );
 }
 
-function SharingActions({ scenario }: Props): ReactNode {
+function ScenarioActions({ scenario }: Props): ReactNode {
   const { files } = useServices();
   const runCommand = useCommand();
 
@@ -80,6 +86,7 @@ function SharingActions({ scenario }: Props): ReactNode {
 
   return (
     <Row wrap>
+      <Button label="Repeat" icon={Repeat} grow onPress={() => openDetailsEditor(scenario.id)} />
       <Button label="Export" icon={Share} grow onPress={() => runCommand(exportScenario)} />
       <CopyLinkButton link={{ action: 'scenario/start', name: scenario.name }} grow />
     </Row>
@@ -92,6 +99,7 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
   const runCommand = useCommand();
   const [expandedStepKey, setExpandedStepKey] = useState<number | null>(null);
   const scenario = scenarioStore.getScenario(scenarioId);
+  const listRef = useFollowMovedStep(scenario?.steps ?? [], expandedStepKey);
   if (!scenario) return <ScenarioNotFound />;
 
   const playback =
@@ -126,6 +134,7 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
       }
     >
       <VirtualList
+        ref={listRef}
         items={scenario.steps}
         getKey={(step) => String(step.key)}
         header={
@@ -135,7 +144,7 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
               {playback && playback.scenario !== scenario && (
                 <Banner tone="neutral" title="Restart to play your changes" />
               )}
-              <SharingActions scenario={scenario} />
+              <ScenarioActions scenario={scenario} />
               <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
             </>
           )

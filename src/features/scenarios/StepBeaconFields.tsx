@@ -9,6 +9,7 @@ import {
 } from '../../core/scenario/forms';
 import type { StepBeacon } from '../../core/scenario/model';
 import { Button, FormTextField, Panel, Section, SegmentedControl } from '../../ui';
+import { formatInOtherBase } from '../beacons/beaconForm';
 import { AppearAtField } from './AppearAtField';
 import { FieldPair } from './FieldPair';
 import { SavedBeaconDialog } from './SavedBeaconDialog';
@@ -26,7 +27,7 @@ interface Props {
 
 export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Props): ReactNode {
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  const kind = useWatch({ control, name: 'kind' });
+  const [kind, major, minor] = useWatch({ control, name: ['kind', 'major', 'minor'] });
   const fieldProps = { control, onSubmit };
 
   function fillFields(beacon: StepBeacon): void {
@@ -44,8 +45,20 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
           <FormTextField {...fieldProps} name="label" label="Label" />
           <FormTextField {...fieldProps} name="proximityUuid" label="UUID" kind="code" multiline />
           <FieldPair>
-            <FormTextField {...fieldProps} name="major" label="Major" kind="integer" />
-            <FormTextField {...fieldProps} name="minor" label="Minor" kind="integer" />
+            <FormTextField
+              {...fieldProps}
+              name="major"
+              label="Major"
+              kind="integer"
+              suffix={formatInOtherBase(major)}
+            />
+            <FormTextField
+              {...fieldProps}
+              name="minor"
+              label="Minor"
+              kind="integer"
+              suffix={formatInOtherBase(minor)}
+            />
           </FieldPair>
         </Panel>
       </Section>
