@@ -58,7 +58,7 @@ export class BeaconTracker {
     const isFound = isHeard && beacon.firstSeenAt === null;
     const isReturned = isHeard && beacon.staleSinceMs !== null;
     const isPowerChanged = sighting.measuredPower !== beacon.measuredPower;
-    beacon.addSighting(sighting, nowMs, epochMs);
+    beacon.addSighting(sighting, nowMs, epochMs, this.settings.pathLossN);
 
     if (isFound) this.onEvent?.('beacon_found', beacon);
     else if (isReturned) this.onEvent?.('beacon_returned', beacon);

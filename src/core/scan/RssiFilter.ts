@@ -1,29 +1,40 @@
+import { classifyDistance, estimateDistance, type Proximity } from '../beacon/distance';
+
 /** Just under a second, so that a beacon that sends once a second closes a bin with each packet. */
 const BIN_MS = 950;
 /** The memory of the level and of the noise estimate. */
 const MEMORY_BIN_COUNT = 20;
-const INITIAL_NOISE_DB = 2;
-/** Added to the noise estimate, because RSSI comes in whole decibels. */
-const NOISE_FLOOR_DB = 1;
+/** Half the resolution of an RSSI. Also the initial noise estimate. */
+const NOISE_FLOOR_DB = 0.5;
+/** A larger deviation is more likely a move, which must not raise the threshold that detects it. */
+const MAX_NOISE_DB = 6;
+const CUSUM_SLACK_DB = 2;
 
 // In multiples of the noise.
-const CUSUM_SLACK = 0.8;
 const CUSUM_THRESHOLD = 8;
-const DEAD_BAND = 0.1;
+const CLASS_HYSTERESIS = 0.5;
 
 // A run of identical values is a constant signal if it is long, or shorter but dense.
 const LONG_RUN_MS = 7_000;
 const DENSE_RUN_MS = 3_000;
 const DENSE_RUN_SAMPLE_COUNT = 25;
 
-const NEPERS_PER_DECIBEL = Math.LN10 / 20;
+/** The output has 0.1 dB steps, so that the displayed RSSI reproduces the displayed distance. */
+function roundRssi(rssi: number): number {
+  return Math.round(rssi * 10) / 10;
+}
+
+function classifyRssi(rssi: number, measuredPower: number | null, pathLossN: number): Proximity {
+  if (measuredPower === null) return 'unknown';
+  return classifyDistance(estimateDistance(measuredPower, rssi, pathLossN));
+}
 
 /**
  * Smooths the RSSI of one beacon: steady at rest, and quick after a move.
  *
- * Samples are averaged in one-second bins as amplitudes, which discounts deep fades. The level is a
- * long average of the bins. A CUSUM of their deviations, scaled by the noise seen so far, detects a
- * move and restarts the level. The output follows the level through a small dead band.
+ * The level is a long average of one-second bins. A CUSUM of the bins' deviations detects a move,
+ * at a threshold that grows with the noise seen so far, and restarts the level. The output is the
+ * level, except that it crosses a proximity boundary only once the level is clearly past it.
  */
 export class RssiFilter {
   private lastRssi: number;
@@ -34,13 +45,13 @@ export class RssiFilter {
 
   private binStartMs: number;
   private binSampleCount = 1;
-  private binAmplitudeSum: number;
+  private binSum: number;
 
   private output: number;
   private level: number;
   private levelBinCount = 0;
   /** The mean absolute deviation of the bins from the level. */
-  private noiseDb = INITIAL_NOISE_DB;
+  private noiseDb = NOISE_FLOOR_DB;
 
   /** Positive for evidence of a rise, negative for a fall. */
   private cusum = 0;
@@ -49,12 +60,12 @@ export class RssiFilter {
   private shiftBinCount = 0;
 
   constructor(rssi: number, nowMs: number) {
-    this.lastRssi = this.level = this.output = rssi;
+    this.lastRssi = this.binSum = this.level = this.output = rssi;
     this.lastSampleMs = this.runStartMs = this.binStartMs = nowMs;
-    this.binAmplitudeSum = Math.exp(rssi * NEPERS_PER_DECIBEL);
   }
 
-  addSample(rssi: number, nowMs: number): void {
+  /** `measuredPower` and `pathLossN` only locate the proximity boundaries. */
+  addSample(rssi: number, nowMs: number, measuredPower: number | null, pathLossN: number): void {
     if (rssi !== this.lastRssi) {
       this.lastRssi = rssi;
       this.runStartMs = this.lastSampleMs;
@@ -62,24 +73,24 @@ export class RssiFilter {
     }
     this.runSampleCount++;
     this.lastSampleMs = nowMs;
-
-    if (this.isConstant(nowMs - this.runStartMs)) {
-      this.restartLevel(rssi, (nowMs - this.runStartMs) / BIN_MS);
-      this.noiseDb = 0;
-      this.startBin(nowMs);
-      return;
-    }
-
-    this.binAmplitudeSum += Math.exp(rssi * NEPERS_PER_DECIBEL);
+    this.binSum += rssi;
     this.binSampleCount++;
-    if (nowMs - this.binStartMs < BIN_MS) return;
-    this.addBin(Math.log(this.binAmplitudeSum / this.binSampleCount) / NEPERS_PER_DECIBEL);
-    this.startBin(nowMs);
+
+    const runMs = nowMs - this.runStartMs;
+    if (this.isConstant(runMs)) {
+      this.restartLevel(rssi, Math.floor(runMs / BIN_MS));
+      this.noiseDb = 0;
+      this.output = rssi;
+      this.startBin(nowMs);
+    } else if (nowMs - this.binStartMs >= BIN_MS) {
+      this.addBin(this.binSum / this.binSampleCount);
+      this.updateOutput(measuredPower, pathLossN);
+      this.startBin(nowMs);
+    }
   }
 
-  /** Rounded to 0.1 dB, so that the displayed value reproduces the displayed distance. */
   getSmoothedRssi(): number {
-    return Math.round(this.output * 10) / 10;
+    return this.output;
   }
 
   private isConstant(runMs: number): boolean {
@@ -88,28 +99,22 @@ export class RssiFilter {
   }
 
   private addBin(binRssi: number): void {
-    const deviationDb = binRssi - this.level;
-    const scaleDb = this.noiseDb + NOISE_FLOOR_DB;
-    this.updateCusum(binRssi, CUSUM_SLACK * scaleDb);
-    if (Math.abs(this.cusum) > CUSUM_THRESHOLD * scaleDb) {
+    this.updateCusum(binRssi);
+    if (Math.abs(this.cusum) > CUSUM_THRESHOLD * (this.noiseDb + NOISE_FLOOR_DB)) {
       this.restartLevel(this.shiftSum / this.shiftBinCount, this.shiftBinCount);
       return;
     }
-
+    const deviationDb = binRssi - this.level;
+    const clippedDeviationDb = Math.min(Math.abs(deviationDb), MAX_NOISE_DB);
     this.levelBinCount = Math.min(this.levelBinCount + 1, MEMORY_BIN_COUNT);
     this.level += deviationDb / this.levelBinCount;
-    // Clipped, so that the start of a move does not raise the threshold that has to detect it.
-    const clippedDeviationDb = Math.min(Math.abs(deviationDb), CUSUM_SLACK * scaleDb);
     this.noiseDb += (clippedDeviationDb - this.noiseDb) / MEMORY_BIN_COUNT;
-
-    const deadBandDb = DEAD_BAND * scaleDb;
-    this.output = Math.min(Math.max(this.output, this.level - deadBandDb), this.level + deadBandDb);
   }
 
-  private updateCusum(binRssi: number, slackDb: number): void {
+  private updateCusum(binRssi: number): void {
     const deviationDb = binRssi - this.level;
-    const rise = Math.max(0, Math.max(0, this.cusum) + deviationDb - slackDb);
-    const fall = Math.min(0, Math.min(0, this.cusum) + deviationDb + slackDb);
+    const rise = Math.max(0, Math.max(0, this.cusum) + deviationDb - CUSUM_SLACK_DB);
+    const fall = Math.min(0, Math.min(0, this.cusum) + deviationDb + CUSUM_SLACK_DB);
     const cusum = rise > -fall ? rise : fall;
     const isContinued = cusum * this.cusum > 0;
     this.shiftSum = isContinued ? this.shiftSum + binRssi : binRssi;
@@ -117,15 +122,26 @@ export class RssiFilter {
     this.cusum = cusum;
   }
 
+  private updateOutput(measuredPower: number | null, pathLossN: number): void {
+    const marginDb = CLASS_HYSTERESIS * this.noiseDb;
+    const level = roundRssi(this.level);
+    const held = roundRssi(Math.min(Math.max(this.output, level - marginDb), level + marginDb));
+    const isAcrossBoundary =
+      held !== level &&
+      classifyRssi(held, measuredPower, pathLossN) !==
+        classifyRssi(level, measuredPower, pathLossN);
+    this.output = isAcrossBoundary ? held : level;
+  }
+
   private restartLevel(rssi: number, binCount: number): void {
-    this.level = this.output = rssi;
-    this.levelBinCount = Math.floor(binCount);
+    this.level = rssi;
+    this.levelBinCount = binCount;
     this.cusum = 0;
   }
 
   private startBin(nowMs: number): void {
     this.binStartMs = nowMs;
-    this.binAmplitudeSum = 0;
+    this.binSum = 0;
     this.binSampleCount = 0;
   }
 }

@@ -62,10 +62,10 @@ export class TrackedBeacon implements BeaconIdentity {
     this.lastHeardMs = nowMs;
   }
 
-  addSighting(sighting: Sighting, nowMs: number, epochMs: number): void {
-    const { rssi } = sighting;
+  addSighting(sighting: Sighting, nowMs: number, epochMs: number, pathLossN: number): void {
+    const { rssi, measuredPower } = sighting;
     this.rssi = rssi;
-    this.measuredPower = sighting.measuredPower;
+    this.measuredPower = measuredPower;
     this.address = sighting.address;
     this.data = sighting.data;
     this.systemEstimate = sighting.systemEstimate;
@@ -81,8 +81,11 @@ export class TrackedBeacon implements BeaconIdentity {
     this.openPacketCount++;
 
     // The level from before a stale period says nothing about where the beacon is now.
-    if (this.filter && this.staleSinceMs === null) this.filter.addSample(rssi, nowMs);
-    else this.filter = new RssiFilter(rssi, nowMs);
+    if (this.filter && this.staleSinceMs === null) {
+      this.filter.addSample(rssi, nowMs, measuredPower, pathLossN);
+    } else {
+      this.filter = new RssiFilter(rssi, nowMs);
+    }
     this.staleSinceMs = null;
     this.lastHeardMs = nowMs;
     this.firstSeenAt ??= epochMs;
