@@ -1,7 +1,8 @@
 import './labWatch.css';
 
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 
 import type { LabWatchConnection } from './LabWatchChannel';
 import { WatchIcon } from './WatchIcon';
@@ -19,6 +20,14 @@ const HAPTIC_LABELS: Record<Haptic, string> = {
 
 const WatchScreen = observer(function WatchScreen({ model }: { readonly model: WatchModel }) {
   const [pageTitle, setPageTitle] = useState<(typeof PAGE_TITLES)[number]>('Beacons');
+  const pageRef = useRef<HTMLDivElement>(null);
+
+  function dismissFailure(): void {
+    // The page is inert, and so cannot take the focus, until the alert is gone.
+    flushSync(() => model.dismissFailure());
+    pageRef.current?.focus();
+  }
+
   return (
     <div className="watch-screen">
       <div className="watch-titles" inert={model.failureMessage !== null}>
@@ -35,6 +44,7 @@ const WatchScreen = observer(function WatchScreen({ model }: { readonly model: W
       {/* Focusable, so that a keyboard can scroll a page whose controls are all disabled. */}
       <div
         key={pageTitle}
+        ref={pageRef}
         className="watch-page"
         tabIndex={0}
         inert={model.failureMessage !== null}
@@ -52,7 +62,7 @@ const WatchScreen = observer(function WatchScreen({ model }: { readonly model: W
       {model.failureMessage && (
         <div role="alertdialog" aria-label={model.failureMessage} className="watch-alert">
           <p>{model.failureMessage}</p>
-          <button autoFocus className="watch-row" onClick={() => model.dismissFailure()}>
+          <button autoFocus className="watch-row" onClick={dismissFailure}>
             OK
           </button>
         </div>

@@ -36,7 +36,9 @@ export const HomePage = observer(function HomePage({ model }: PageProps) {
           onClick={() => model.toggleGroup(group.id)}
         >
           {group.name}
-          <span className={`watch-label watch-footnote ${group.live ? 'watch-accent' : ''}`}>
+          <span
+            className={`watch-label watch-footnote ${group.live && model.isReachable ? 'watch-accent' : ''}`}
+          >
             <WatchIcon name={getGroupIconName(group)} />
             {model.describeGroup(group)}
           </span>

@@ -27,7 +27,7 @@ describe('the region list', () => {
     await renderApp(phone, '/monitoring');
 
     expect(screen.getByText('Inside')).toBeVisible();
-    expect(screen.getByText('Last event 2026-03-09 14:03:07')).toBeVisible();
+    expect(screen.getByText('2026-03-09 14:03:07')).toBeVisible();
     expect(screen.getByText('Exit takes 30 s or more of silence')).toBeVisible();
   });
 

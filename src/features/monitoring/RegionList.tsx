@@ -23,12 +23,13 @@ function describeLimit(regionCount: number): string {
 export const RegionList = observer(function RegionList() {
   const { library } = useServices();
   const pathname = usePathname();
+  // In the wide layout an editor can be open beside the list.
+  const isEditorOpen = pathname.startsWith('/monitoring/');
   const regions = [...library.regions].sort(compareFilters);
   const isFull = regions.length >= MAX_REGION_COUNT;
 
   function openEditor(path: `/monitoring/${string}`): void {
-    // In the wide layout another editor may be open beside the list.
-    if (pathname === '/monitoring') router.navigate(path);
+    if (!isEditorOpen) router.navigate(path);
     else if (pathname !== path) router.replace(path);
   }
 
@@ -36,7 +37,8 @@ export const RegionList = observer(function RegionList() {
     <Button
       label="Add region"
       icon={Plus}
-      variant="primary"
+      variant={isEditorOpen ? 'secondary' : 'primary'}
+      grow={regions.length > 0}
       disabled={isFull}
       onPress={() => openEditor('/monitoring/new')}
     />
@@ -57,7 +59,7 @@ export const RegionList = observer(function RegionList() {
     );
   }
   return (
-    <Screen title="Monitoring" scroll={false} actions={addButton}>
+    <Screen title="Monitoring" scroll={false} footer={addButton}>
       <VirtualList
         items={regions}
         getKey={({ id }) => id}

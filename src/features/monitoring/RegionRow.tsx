@@ -3,13 +3,24 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getUuidPrefix } from '../../core/beacon/identity';
 import { MAX_REGION_COUNT, type MonitoredRegion } from '../../core/library/model';
 import { describeMajorMinor } from '../../core/monitoring/regionFilter';
 import type { RegionStatus } from '../../core/monitoring/RegionMonitor';
-import { Badge, Column, ListRow, Row, SPACE, Switch, Text, useIsCompact } from '../../ui';
+import {
+  Badge,
+  Column,
+  createStyles,
+  ListRow,
+  Row,
+  SPACE,
+  Switch,
+  Text,
+  useIsCompact,
+} from '../../ui';
 import { formatDateTime } from '../log/formatTime';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
@@ -27,10 +38,33 @@ const NOTIFICATION_SWITCHES = [
   { field: 'notifyExit', caption: 'Exit' },
 ] as const;
 
-function describeStatus(status: RegionStatus | null): string {
-  if (!status) return `This device already monitors ${MAX_REGION_COUNT} regions.`;
-  if (status.lastEventAt === null) return 'No events yet';
-  return `Last event ${formatDateTime(status.lastEventAt)}`;
+function Caption({ children }: { readonly children: ReactNode }): ReactNode {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {children}
+    </Text>
+  );
+}
+
+function StatusCaptions({ status }: { readonly status: RegionStatus | null }): ReactNode {
+  const { exitDelaySeconds } = useMonitoring();
+  if (!status) return <Caption>This device already monitors {MAX_REGION_COUNT} regions</Caption>;
+  return (
+    <>
+      {status.lastEventAt === null ? (
+        <Caption>No events yet</Caption>
+      ) : (
+        // Two texts, so that a narrow row wraps before the date instead of inside it.
+        <Row accessible wrap gap="none">
+          <Caption>{'Last event\u00A0'}</Caption>
+          <Caption>{formatDateTime(status.lastEventAt)}</Caption>
+        </Row>
+      )}
+      {status.state === 'inside' && (
+        <Caption>Exit takes {exitDelaySeconds} s or more of silence</Caption>
+      )}
+    </>
+  );
 }
 
 interface Props {
@@ -44,6 +78,8 @@ export const RegionRow = observer(function RegionRow({ region, selected, onPress
   const monitoring = useMonitoring();
   const runCommand = useCommand();
   const isCompact = useIsCompact();
+  const Container = isCompact ? Column : Row;
+  const styles = useStyles();
   const status = monitoring.getStatus(region.id);
   const badge = STATE_BADGES[status?.state ?? 'unmonitored'];
   const uuidPrefix = getUuidPrefix(region.proximityUuid);
@@ -52,10 +88,11 @@ export const RegionRow = observer(function RegionRow({ region, selected, onPress
   const regionName = `${title}, ${describeMajorMinor(region)}`;
 
   return (
-    <View>
+    <View style={selected && styles.selected}>
       <ListRow
         title={title}
         accessibilityLabel={`${regionName}, ${badge.label}`}
+        badges={<Badge {...badge} />}
         selected={selected}
         onPress={onPress}
       >
@@ -63,43 +100,35 @@ export const RegionRow = observer(function RegionRow({ region, selected, onPress
           {uuidPrefix} · {describeMajorMinor(region)}
         </Text>
       </ListRow>
-      <Row wrap={isCompact} align="flex-start" style={styles.details}>
-        <Column
-          gap="xs"
-          align="flex-start"
-          fill={!isCompact}
-          style={[styles.status, isCompact && styles.fullWidth]}
-        >
-          <Badge {...badge} />
-          <Text variant="caption" color="textSecondary">
-            {describeStatus(status)}
-          </Text>
-          {status?.state === 'inside' && (
-            <Text variant="caption" color="textSecondary">
-              Exit takes {monitoring.exitDelaySeconds} s or more of silence
-            </Text>
-          )}
+      <Container style={styles.details}>
+        <Column gap="none" fill={!isCompact}>
+          <StatusCaptions status={status} />
         </Column>
-        <Row gap="none">
+        <Container gap="none">
           {NOTIFICATION_SWITCHES.map(({ field, caption }) => (
-            <Switch
-              key={field}
-              caption={caption}
-              label={`${caption} notification for ${regionName}`}
-              value={region[field]}
-              onValueChange={(isEnabled) =>
-                runCommand(() => monitoring.setNotification(region.id, field, isEnabled))
-              }
-            />
+            <Row key={field}>
+              <Switch
+                caption={isCompact ? undefined : caption}
+                label={`${caption} notification for ${regionName}`}
+                value={region[field]}
+                onValueChange={(isEnabled) =>
+                  runCommand(() => monitoring.setNotification(region.id, field, isEnabled))
+                }
+              />
+              {isCompact && (
+                <Text variant="caption" aria-hidden>
+                  {caption}
+                </Text>
+              )}
+            </Row>
           ))}
-        </Row>
-      </Row>
+        </Container>
+      </Container>
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  details: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingBottom: SPACE.md },
-  status: { paddingTop: SPACE.sm },
-  fullWidth: { width: '100%' },
-});
+const useStyles = createStyles((colors) => ({
+  selected: { backgroundColor: colors.accentSurface },
+  details: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingBottom: SPACE.sm },
+}));
