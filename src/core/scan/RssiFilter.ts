@@ -12,7 +12,7 @@ const CUSUM_SLACK_DB = 2;
 
 // In multiples of the noise.
 const CUSUM_THRESHOLD = 8;
-const CLASS_HYSTERESIS = 0.5;
+const CLASS_HYSTERESIS = 0.6;
 
 // A run of identical values is a constant signal if it is long, or shorter but dense.
 const LONG_RUN_MS = 7_000;

@@ -92,11 +92,14 @@ export function listDashboardItems(query: Query): DashboardItem[] {
     });
   }
 
+  // Four empty sections would only push the explanation out of view.
+  if (items.length === PROXIMITIES.length) items.length = 0;
+
   const keys = otherKeys.filter((key) => !isFiltered || matchesOtherReading(key, terms, query));
   if (keys.length > 0) items.push({ kind: 'heading', key: 'other', rowCount: keys.length });
   keys.forEach((key, index) => {
     items.push({ kind: 'other', key, isFirst: index === 0, isLast: index === keys.length - 1 });
   });
 
-  return items.length > PROXIMITIES.length ? items : [];
+  return items;
 }

@@ -2,8 +2,9 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../ui';
+import { Button, SPACE } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { useStartScan } from './useStartScan';
@@ -14,8 +15,22 @@ export const ScanButton = observer(function ScanButton(): ReactNode {
   const runCommand = useCommand();
   const startScan = useStartScan();
   return scanner.isRequested ? (
-    <Button label="Stop scan" icon={Square} onPress={() => runCommand(() => scanner.stopScan())} />
+    <Button
+      style={styles.button}
+      label="Stop scan"
+      icon={Square}
+      onPress={() => runCommand(() => scanner.stopScan())}
+    />
   ) : (
-    <Button label="Start scan" icon={Play} variant="primary" onPress={startScan} />
+    <Button
+      style={styles.button}
+      label="Start scan"
+      icon={Play}
+      variant="primary"
+      onPress={startScan}
+    />
   );
 });
+
+// Aligns the border with the panels below the header.
+const styles = StyleSheet.create({ button: { marginRight: SPACE.sm } });

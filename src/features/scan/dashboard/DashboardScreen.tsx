@@ -37,7 +37,8 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
   const selectedKey = selectedBeacon && getBeaconKey(selectedBeacon);
 
   const items = session ? listDashboardItems({ session, savedBeacons, searchText, sortOrder }) : [];
-  const rowCount = session ? session.beaconCount + session.otherKeys.length : 0;
+  const beaconCount = session?.beaconCount ?? 0;
+  const rowCount = beaconCount + (session?.otherKeys.length ?? 0);
   const isLongList = rowCount >= MIN_SEARCHABLE_ROW_COUNT;
 
   function scrollToSection(name: SectionName): void {
@@ -88,6 +89,7 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
               {scanRecorder.phase !== 'empty' && <RecordingRow />}
             </Panel>
             <ScanSummary onSelectSection={isLongList ? scrollToSection : undefined} />
+            {beaconCount === 0 && <EmptyDashboard />}
             {(isLongList || searchText !== '' || sortOrder !== 'identity') && (
               <ListControls
                 searchText={searchText}
@@ -96,16 +98,12 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
                 onSortOrderChange={setSortOrder}
               />
             )}
+            {rowCount > 0 && items.length === 0 && (
+              <Text role="status" color="textSecondary">
+                Nothing matches “{searchText.trim()}”.
+              </Text>
+            )}
           </>
-        }
-        empty={
-          rowCount > 0 ? (
-            <Text role="status" color="textSecondary">
-              Nothing matches “{searchText.trim()}”.
-            </Text>
-          ) : (
-            <EmptyDashboard />
-          )
         }
         footer={session && <HelpButton />}
       />

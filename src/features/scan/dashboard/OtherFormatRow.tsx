@@ -40,7 +40,10 @@ export const OtherFormatRow = observer(function OtherFormatRow(props: Props): Re
         {identity}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {[fields, reading.address, formatSeenTime(reading.lastSeenAt)].filter(Boolean).join(' · ')}
+        {fields}
+      </Text>
+      <Text variant="monoCaption" color="textSecondary">
+        {[formatSeenTime(reading.lastSeenAt), reading.address].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

@@ -12,15 +12,48 @@ import { Button, IconButton, ListRow, useConfirm, useIsCompact } from '../../../
 import { useCommand } from '../../shell/useCommand';
 import { useServices } from '../../shell/useServices';
 
+/** Returns a function that discards the recording once the user has confirmed it. */
+function useDiscardRecording(): () => Promise<void> {
+  const { scanRecorder } = useServices();
+  const confirm = useConfirm();
+  return async () => {
+    const isConfirmed =
+      scanRecorder.phase === 'empty' ||
+      (await confirm({
+        title: 'Discard the recording?',
+        message: 'The app keeps one recording, and no other copy of it.',
+        confirmLabel: 'Discard',
+        destructive: true,
+      }));
+    if (isConfirmed) scanRecorder.discardRecording();
+  };
+}
+
 export const RecordButton = observer(function RecordButton(): ReactNode {
   const { scanner, scanRecorder } = useServices();
-  if (!scanner.isScanning || scanRecorder.phase !== 'empty') return null;
-  return (
+  const runCommand = useCommand();
+  const discardRecording = useDiscardRecording();
+  if (!scanner.isScanning) return null;
+
+  async function replaceRecording(): Promise<void> {
+    await discardRecording();
+    scanRecorder.startRecording();
+  }
+
+  return scanRecorder.phase === 'recording' ? (
+    <Button
+      label="Finish"
+      accessibilityLabel="Finish recording"
+      icon={CircleStop}
+      variant="plain"
+      onPress={() => scanRecorder.stopRecording()}
+    />
+  ) : (
     <Button
       label="Record"
       icon={Disc}
       variant="plain"
-      onPress={() => scanRecorder.startRecording()}
+      onPress={() => runCommand(replaceRecording)}
     />
   );
 });
@@ -29,19 +62,9 @@ export const RecordButton = observer(function RecordButton(): ReactNode {
 export const RecordingRow = observer(function RecordingRow(): ReactNode {
   const { scanRecorder } = useServices();
   const runCommand = useCommand();
-  const confirm = useConfirm();
+  const discardRecording = useDiscardRecording();
   const isCompact = useIsCompact();
   const { packetCount } = scanRecorder;
-
-  async function discardRecording(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Discard the recording?',
-      message: 'The app keeps no other copy of it.',
-      confirmLabel: 'Discard',
-      destructive: true,
-    });
-    if (isConfirmed) scanRecorder.discardRecording();
-  }
 
   if (scanRecorder.phase === 'recording') {
     const limit = formatCount(MAX_RECORDED_PACKET_COUNT, 'packet');
@@ -50,13 +73,6 @@ export const RecordingRow = observer(function RecordingRow(): ReactNode {
         icon={isCompact ? undefined : Disc}
         title="Recording"
         subtitle={`${formatInteger(packetCount)} of up to ${limit}`}
-        control={
-          <IconButton
-            label="Stop recording"
-            icon={CircleStop}
-            onPress={() => scanRecorder.stopRecording()}
-          />
-        }
       />
     );
   }

@@ -5,11 +5,14 @@ import { annotateAdvertisement } from '../../../core/frames/annotateAdvertisemen
 import { Panel, Section, Text } from '../../../ui';
 import { FactRow } from './FactRow';
 
+/** Eight bytes to a line, as in a hex dump. */
 function formatBytes(bytes: Uint8Array): string {
-  return hex
-    .encode(bytes)
-    .toUpperCase()
-    .replace(/..(?!$)/g, '$& ');
+  const lines =
+    hex
+      .encode(bytes)
+      .toUpperCase()
+      .match(/.{1,16}/g) ?? [];
+  return lines.map((line) => line.replace(/..(?!$)/g, '$& ')).join('\n');
 }
 
 /** The bytes of the latest packet, field by field. */
