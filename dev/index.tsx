@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { describeError } from '../src/core/common/errors';
 import { Root } from '../src/Root';
-import { Column, EmptyState } from '../src/ui';
+import { Column, EmptyState, Text } from '../src/ui';
 import { LabClient } from './client/LabClient';
 import { LabProvider } from './client/LabProvider';
 import { LabTheme } from './client/LabTheme';
@@ -31,6 +31,9 @@ function createContent(lab: LabClient): ReactNode {
   if (phoneName === null) return <LabPage />;
   return (
     <Column role="main" fill align="center" justify="center">
+      <Text variant="heading" headingLevel={1}>
+        Watch of {phoneName}
+      </Text>
       <PairedWatch name={phoneName} />
     </Column>
   );

@@ -19,12 +19,11 @@ interface Props {
 }
 
 export const LabProvider = observer(function LabProvider({ lab, children }: Props): ReactNode {
-  const isTopWindow = window.parent === window;
   return (
     <LabTheme>
       <LabContext value={lab}>{children}</LabContext>
       <Dialog
-        visible={!lab.isConnected && isTopWindow}
+        visible={!lab.isConnected && !window.frameElement}
         title="The lab has stopped"
         onClose={() => location.reload()}
         actions={<Button label="Reload" variant="primary" onPress={() => location.reload()} />}

@@ -6,11 +6,11 @@ import { GRANTED_SETTINGS } from '../system/deviceSettings';
 import { ELEVATOR_BEACON, LOBBY_UUID, RECEPTION_BEACON } from './demoGroups';
 
 // The scanner hears one beacon in each of Immediate, Near and Far.
-const BROADCASTER_POSITION = { x: 1.8, y: 2.5 };
-const SCANNER_POSITION = { x: 3.8, y: 2.5 };
+const BROADCASTER_POSITION = { x: 1.8, y: 3.3 };
+const SCANNER_POSITION = { x: 3.4, y: 2.1 };
 const FIXED_BEACONS = [
-  { beacon: RECEPTION_BEACON, position: { x: 4.15, y: 2.4 } },
-  { beacon: ELEVATOR_BEACON, position: { x: 0.7, y: 0.6 } },
+  { beacon: RECEPTION_BEACON, position: { x: 3.6, y: 1.85 } },
+  { beacon: ELEVATOR_BEACON, position: { x: 6.6, y: 4.5 } },
 ];
 
 /** The dev process's part of "Load demo". The first device broadcasts, and the others scan. */

@@ -34,8 +34,17 @@ function createRegionMonitor(
   };
 }
 
+/** A link that arrives while the app is starting waits for the listener, like a launch URL. */
 function createLinkSource(lab: LabClient, name: string): LinkSource {
-  return { onLink: (listener) => lab.onDeviceEvent(name, 'link', ({ url }) => listener(url)) };
+  const launchUrls: string[] = [];
+  const stopQueueing = lab.onDeviceEvent(name, 'link', ({ url }) => launchUrls.push(url));
+  return {
+    onLink(listener) {
+      stopQueueing();
+      for (const url of launchUrls.splice(0)) queueMicrotask(() => listener(url));
+      return lab.onDeviceEvent(name, 'link', ({ url }) => listener(url));
+    },
+  };
 }
 
 /** Real storage, files, clock and HTTP client, with the lab's radio and operating system. */
@@ -49,6 +58,7 @@ export async function createLabPlatform(
   const isForeground = (): boolean => lab.findDevice(name)?.settings.screen === 'app';
   const isOnline = (): boolean => lab.findDevice(name)?.settings.isOnline ?? false;
   await acquireStorageLock(getStorageName(name), onStorageLocked);
+  const linkSource = isMobile ? createLinkSource(lab, name) : null;
   await lab.server.attachDevice(name, kind);
 
   return {
@@ -68,7 +78,7 @@ export async function createLabPlatform(
     },
     systemSettings: { openPage: () => lab.server.updateSettings(name, { screen: 'settings' }) },
     syncPlatform: createLabSyncPlatform(name, isOnline),
-    linkSource: isMobile ? createLinkSource(lab, name) : null,
+    linkSource,
     regionMonitor:
       exitDelaySeconds === null ? null : createRegionMonitor(lab, name, exitDelaySeconds),
     watchLink: hasWatch ? new LabWatchLink(lab.createWatchPort(name, 'phone')) : null,

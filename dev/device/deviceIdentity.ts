@@ -21,9 +21,10 @@ export function formatDeviceQuery({ name, kind }: DeviceIdentity): string {
  */
 export function resolveDeviceIdentity(): DeviceIdentity | null {
   // The app redirects away from "/", so a visit to it is never the reload of a device.
-  const isNewVisit =
-    location.pathname === '/' || new URLSearchParams(location.search).has('device');
-  if (isNewVisit) window.name = location.search;
+  const isLabAddress = location.pathname === '/' && !window.frameElement;
+  if (isLabAddress || new URLSearchParams(location.search).has('device')) {
+    window.name = location.search;
+  }
 
   const query = new URLSearchParams(window.name);
   if (!query.has('device')) return null;

@@ -6,6 +6,7 @@ import { runDemo } from '../demo/runDemo';
 import type { DemoRole } from '../protocol';
 import { createLabPlatform } from './createLabPlatform';
 import type { DeviceIdentity } from './deviceIdentity';
+import { isolateFrameHistory } from './isolateFrameHistory';
 
 async function runDemoAfterStartup(startup: AppStartup, role: DemoRole): Promise<void> {
   await when(() => startup.state.phase !== 'loading');
@@ -16,6 +17,7 @@ async function runDemoAfterStartup(startup: AppStartup, role: DemoRole): Promise
 
 /** Starts the real app on a lab device. */
 export function startDevice(lab: LabClient, identity: DeviceIdentity): AppStartup {
+  if (window.frameElement) isolateFrameHistory();
   const startup = new AppStartup((onLocked) => createLabPlatform(lab, identity, onLocked));
   lab.onDeviceEvent(identity.name, 'demo', ({ role }) => void runDemoAfterStartup(startup, role));
   return startup;

@@ -95,23 +95,25 @@ export function DeviceControls({ device }: { readonly device: DeviceState }): Re
           />
         </>
       )}
-      <DialogButton
-        caption="Permissions"
-        deviceName={name}
-        icon={Shield}
-        renderContent={() => <SystemSettingsForm device={device} />}
-      />
-      {DEVICE_PROFILES[kind].isMobile && (
+      <Row gap="xs">
         <DialogButton
-          caption="Notifications"
+          caption="Permissions"
           deviceName={name}
-          icon={Bell}
-          count={notifications.length}
-          renderContent={(closeDialog) => (
-            <NotificationList name={name} notifications={notifications} onTap={closeDialog} />
-          )}
+          icon={Shield}
+          renderContent={() => <SystemSettingsForm device={device} />}
         />
-      )}
+        {DEVICE_PROFILES[kind].isMobile && (
+          <DialogButton
+            caption="Notifications"
+            deviceName={name}
+            icon={Bell}
+            count={notifications.length}
+            renderContent={(closeDialog) => (
+              <NotificationList name={name} notifications={notifications} onTap={closeDialog} />
+            )}
+          />
+        )}
+      </Row>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, IconButton, Row, SPACE, Text, useConfirm } from '../../src/ui';
+import { Icon, IconButton, MIN_TARGET_SIZE, Row, SPACE, Text, useConfirm } from '../../src/ui';
 import { useLab } from '../client/LabProvider';
 import { eraseDeviceStorage } from '../device/deviceStorage';
 import type { DeviceState } from '../protocol';
@@ -12,7 +12,7 @@ import { DEVICE_APPEARANCES } from './deviceAppearances';
 import { LinkDialog } from './LinkDialog';
 
 export function DeviceHeader({ device }: { readonly device: DeviceState }): ReactNode {
-  const { name, kind, host } = device;
+  const { name, kind, host, isAppRunning } = device;
   const { server } = useLab();
   const confirm = useConfirm();
   const [isLinkDialogOpen, setIsLinkDialogOpen] = useState(false);
@@ -41,6 +41,7 @@ export function DeviceHeader({ device }: { readonly device: DeviceState }): Reac
         <IconButton
           label={`Open a link on ${name}`}
           icon={Link}
+          disabled={!isAppRunning}
           color="textSecondary"
           onPress={() => setIsLinkDialogOpen(true)}
         />
@@ -62,4 +63,4 @@ export function DeviceHeader({ device }: { readonly device: DeviceState }): Reac
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 44, paddingLeft: SPACE.md } });
+const styles = StyleSheet.create({ header: { minHeight: MIN_TARGET_SIZE, paddingLeft: SPACE.md } });

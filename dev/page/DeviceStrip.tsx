@@ -12,14 +12,37 @@ import { DeviceFrame, getFrameWidth } from './DeviceFrame';
 import { DeviceHeader } from './DeviceHeader';
 import { PairedWatch } from './PairedWatch';
 
-function DeviceColumn({ device }: { readonly device: DeviceState }): ReactNode {
+const WATCH_WIDTH = 216;
+const DEVICE_GAP = SPACE.xl;
+const WATCH_GAP = SPACE.lg;
+const STRIP_PADDING = SPACE.lg;
+/** Smaller screens are hard to read, so below this scale the strip scrolls instead. */
+const MIN_SCALE = 0.75;
+
+/** Returns the scale of the device frames at which `devices` fit in `stripWidth`. */
+function getFrameScale(devices: readonly DeviceState[], stripWidth: number): number {
+  let availableWidth = stripWidth - 2 * STRIP_PADDING - DEVICE_GAP * (devices.length - 1);
+  let totalFrameWidth = 0;
+  for (const { kind } of devices) {
+    totalFrameWidth += getFrameWidth(kind);
+    if (DEVICE_PROFILES[kind].hasWatch) availableWidth -= WATCH_GAP + WATCH_WIDTH;
+  }
+  return Math.min(Math.max(availableWidth / totalFrameWidth, MIN_SCALE), 1);
+}
+
+interface ColumnProps {
+  readonly device: DeviceState;
+  readonly scale: number;
+}
+
+function DeviceColumn({ device, scale }: ColumnProps): ReactNode {
   const styles = useStyles();
   const { name, kind } = device;
   return (
-    <Row role="region" aria-label={name} gap="lg" style={styles.device}>
-      <Column gap="xs" style={[styles.column, { width: getFrameWidth(kind) }]}>
+    <Row role="region" aria-label={name} style={styles.device}>
+      <Column gap="xs" style={[styles.column, { width: getFrameWidth(kind) * scale }]}>
         <DeviceHeader device={device} />
-        <DeviceFrame name={name} kind={kind} />
+        <DeviceFrame name={name} kind={kind} scale={scale} />
         <DeviceControls device={device} />
       </Column>
       {DEVICE_PROFILES[kind].hasWatch && <PairedWatch name={name} />}
@@ -28,7 +51,11 @@ function DeviceColumn({ device }: { readonly device: DeviceState }): ReactNode {
 }
 
 /** The devices whose apps run in this page, side by side. */
-export const DeviceStrip = observer(function DeviceStrip(): ReactNode {
+export const DeviceStrip = observer(function DeviceStrip({
+  width,
+}: {
+  readonly width: number;
+}): ReactNode {
   const styles = useStyles();
   const devices = useLab().state.devices.filter(({ host }) => host === 'lab-page');
   const scrollView = useRef<ScrollView>(null);
@@ -48,7 +75,7 @@ export const DeviceStrip = observer(function DeviceStrip(): ReactNode {
       contentContainerStyle={styles.content}
     >
       {devices.map((device) => (
-        <DeviceColumn key={device.name} device={device} />
+        <DeviceColumn key={device.name} device={device} scale={getFrameScale(devices, width)} />
       ))}
       {devices.length === 0 && (
         <EmptyState
@@ -67,10 +94,10 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xl,
-    paddingHorizontal: SPACE.lg,
+    gap: DEVICE_GAP,
+    paddingHorizontal: STRIP_PADDING,
     paddingVertical: SPACE.xs,
   },
-  device: { height: '100%', maxHeight: 960 },
-  column: { height: '100%' },
+  device: { height: '100%', gap: WATCH_GAP },
+  column: { height: '100%', justifyContent: 'center' },
 }));

@@ -7,7 +7,6 @@ import type { FloorStation } from './floorStations';
 
 /** About one pixel. The drawing's unit is the metre. */
 const LINE_WIDTH_M = 0.016;
-const SIGNAL_RADII_M = [0.3, 0.4];
 
 function createGridPath(spacingM: number): string {
   const segments: string[] = [];
@@ -18,6 +17,14 @@ function createGridPath(spacingM: number): string {
   return segments.join('');
 }
 
+/** Returns one arc to the left of the origin and one to its right. */
+function createArcPairPath(radiusM: number): string {
+  const [x, y] = [0.8 * radiusM, 0.6 * radiusM];
+  const arc = `A${radiusM} ${radiusM} 0 0 1`;
+  return `M${x} ${-y}${arc} ${x} ${y}M${-x} ${y}${arc} ${-x} ${-y}`;
+}
+
+const SIGNAL_PATH = createArcPairPath(0.31) + createArcPairPath(0.41);
 const MAJOR_GRID_PATH = createGridPath(1);
 const MINOR_GRID_PATH = createGridPath(0.25);
 
@@ -70,20 +77,14 @@ export function FloorDrawing({ stations, center, onClick }: Props): ReactNode {
         </g>
       )}
       {broadcasters.map(({ name, position }) => (
-        <g key={name} stroke={colors.accent} strokeWidth={2 * LINE_WIDTH_M} strokeLinecap="round">
-          {SIGNAL_RADII_M.map((radius) => (
-            // A dash pattern that leaves one arc on the left and one on the right.
-            <circle
-              key={radius}
-              cx={position.x}
-              cy={position.y}
-              r={radius}
-              pathLength={20}
-              strokeDasharray="4 6"
-              strokeDashoffset={2}
-            />
-          ))}
-        </g>
+        <path
+          key={name}
+          d={SIGNAL_PATH}
+          transform={`translate(${position.x} ${position.y})`}
+          stroke={colors.accent}
+          strokeWidth={2 * LINE_WIDTH_M}
+          strokeLinecap="round"
+        />
       ))}
     </svg>
   );

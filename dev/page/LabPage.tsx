@@ -8,8 +8,8 @@ import { DeviceStrip } from './DeviceStrip';
 
 /** Two phones, their frames and the gaps around them. The control panel takes the rest. */
 const TWO_PHONES_WIDTH = 850;
-const MIN_PANEL_WIDTH = 400;
-const MAX_PANEL_WIDTH = 560;
+const MIN_PANEL_WIDTH = 410;
+const MAX_PANEL_WIDTH = 480;
 
 export function LabPage(): ReactNode {
   useEffect(() => setWindowTitle('Lab'), []);
@@ -36,7 +36,7 @@ function LabLayout(): ReactNode {
         </ScrollArea>
       </View>
       <View style={isWide ? styles.fill : { height }}>
-        <DeviceStrip />
+        <DeviceStrip width={isWide ? width - panelWidth : width} />
       </View>
     </ScrollView>
   );
