@@ -1,24 +1,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { EXPO_OFFLINE_VARIABLES } from '../../scripts/exportApp';
+import { findFreePort } from './findFreePort';
 
 const POLL_INTERVAL_MS = 200;
 
 interface Metro {
   readonly url: string;
   readonly process: ChildProcess;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, 'localhost');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** Starts the bundler for the dev entry on a free loopback port. It ends with this process. */
