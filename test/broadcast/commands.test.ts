@@ -201,6 +201,13 @@ describe('a failing radio', () => {
     expect(broadcastCommands.getBeaconState(door.id)).toBe('live');
   });
 
+  it('rejects each of two overlapping stops that fail', async () => {
+    const { broadcaster, radio } = await createLiveServices();
+    radio.stopAdvertisingError = new UserError('Busy');
+    const results = await Promise.allSettled([broadcaster.stop(), broadcaster.stop()]);
+    expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  });
+
   it('stops an advertisement that is confirmed after the timeout', async () => {
     const { broadcastCommands, radio, door } = await createLobbyServices();
     radio.latencyMs = 100_000;

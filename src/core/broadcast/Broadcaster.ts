@@ -66,6 +66,7 @@ export class Broadcaster {
   private readonly queue = new SerialQueue();
   private readonly interruptions = new Emitter<Interruption>();
   private lastAdvertisedAtMs = -Infinity;
+  private startCount = 0;
 
   readonly onInterruption = this.interruptions.subscribe;
 
@@ -103,6 +104,7 @@ export class Broadcaster {
   start(broadcast: Broadcast): Promise<void> {
     // A copy gives each request its own identity, even if the caller passes one object twice.
     const request = { ...broadcast };
+    this.startCount++;
     this.setRequested(request);
     return this.queue.run(async () => {
       try {
@@ -118,9 +120,14 @@ export class Broadcaster {
 
   /** Rejects, and leaves the broadcast live, if the radio fails to stop. */
   stop(reason?: string): Promise<void> {
+    const { startCount } = this;
     this.setRequested(null);
     return this.queue.run(async () => {
-      if (!this.requested) await this.stopRadio(reason);
+      const isSuperseded = this.startCount !== startCount;
+      if (isSuperseded) return;
+      // Set again, because an earlier stop that failed meanwhile has restored the request.
+      this.setRequested(null);
+      await this.stopRadio(reason);
     });
   }
 
