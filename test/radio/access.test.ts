@@ -29,6 +29,15 @@ describe('RadioAccess', () => {
     expect(radio.accessRequestCount).toBe(0);
   });
 
+  it('keeps a change that arrives during a request', async () => {
+    const { access, radio } = await createTestServices();
+    radio.setStatus({ bluetooth: 'off' });
+    const request = access.requireAccess('broadcast');
+    radio.setStatus({ bluetooth: 'on' });
+    await request;
+    expect(access.status.bluetooth).toBe('on');
+  });
+
   it('reads the status again on return to the foreground', async () => {
     const { access, radio, lifecycle } = await createTestServices();
     lifecycle.setForeground(false);

@@ -41,17 +41,25 @@ export class RadioAccess {
 
   /** Prompts for what `activity` needs. Throws a `BlockedError` if something is still missing. */
   async requireAccess(activity: Activity): Promise<void> {
-    this.setStatus(await this.radio.requestAccess(activity));
+    await this.readStatus(() => this.radio.requestAccess(activity));
     const blocker = this.getBlocker(activity);
     if (blocker) throw new BlockedError(blocker, activity, this.status.detail);
   }
 
   async refreshStatus(): Promise<void> {
     try {
-      this.setStatus(await this.radio.getStatus());
+      await this.readStatus(() => this.radio.getStatus());
     } catch (error) {
       this.log.addEvent({ type: 'error', message: describeError(error) });
     }
+  }
+
+  private async readStatus(read: () => Promise<RadioStatus>): Promise<void> {
+    const initialStatus = this.status;
+    const status = await read();
+    // A change that arrived during the call may be newer than its result.
+    if (this.status === initialStatus) this.setStatus(status);
+    else await this.readStatus(() => this.radio.getStatus());
   }
 
   private setStatus(status: RadioStatus): void {
