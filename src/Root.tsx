@@ -1,7 +1,7 @@
 /// <reference types="expo/types/metro-require" />
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
@@ -9,11 +9,11 @@ import { enableScreens } from 'react-native-screens';
 import type { AppStartup } from './core/AppStartup';
 import { StartupScreen } from './features/shell/StartupScreen';
 import { ServicesContext } from './features/shell/useServices';
-import { WakeLock } from './features/shell/WakeLock';
 import { FONT_SOURCES, ThemeProvider } from './ui';
 
 // Off by default in a browser, where the controls of hidden tabs would stay in the tab order.
 enableScreens();
+void preventAutoHideAsync();
 
 interface Props {
   readonly startup: AppStartup;
@@ -40,7 +40,6 @@ export const Root = observer(function Root({ startup: { state } }: Props): React
   return (
     <ThemeProvider theme={state.services.settings.value.theme}>
       <ServicesContext value={state.services}>
-        <WakeLock />
         <ExpoRoot context={require.context('./app')} />
       </ServicesContext>
     </ThemeProvider>

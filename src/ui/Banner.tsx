@@ -11,6 +11,7 @@ import { IconButton } from './Button';
 import { Row } from './Flex';
 import { useFontScale } from './host/typography';
 import { Icon } from './Icon';
+import { useIsCompact } from './layout';
 import { RowText } from './ListRow';
 import { RADIUS, SPACE } from './theme/metrics';
 import { TONE_COLORS, type Tone } from './theme/palettes';
@@ -41,6 +42,7 @@ interface Props {
 export function Banner(props: Props): ReactNode {
   const { title, detail, tone = 'neutral', icon = TONE_ICONS[tone], actions, onDismiss } = props;
   const colors = useColors();
+  const isCompact = useIsCompact();
   const fontScale = useFontScale();
   const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(detail ? `${title}. ${detail}` : title);
@@ -58,9 +60,11 @@ export function Banner(props: Props): ReactNode {
           align="flex-start"
           style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >
-          <View style={styles.icon}>
-            <Icon icon={icon} size={18} color={foreground} />
-          </View>
+          {!isCompact && (
+            <View style={styles.icon}>
+              <Icon icon={icon} size={18} color={foreground} />
+            </View>
+          )}
           <RowText title={title} subtitle={detail} />
         </Row>
         {actions}

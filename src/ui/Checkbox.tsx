@@ -2,9 +2,10 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ARROW_KEY_PROPS } from './host/keyHandlers';
 import { Icon } from './Icon';
 import { RowText, useRowStyles } from './ListRow';
 import { Panel } from './Panel';
@@ -18,6 +19,8 @@ interface CheckboxProps {
   readonly value: boolean;
   readonly onValueChange: (value: boolean) => void;
   readonly disabled?: boolean;
+  /** Static content at the end of the row. */
+  readonly trailing?: ReactNode;
   readonly children?: ReactNode;
 }
 
@@ -29,23 +32,27 @@ export function Checkbox({
   value,
   onValueChange,
   disabled,
+  trailing,
   children,
 }: CheckboxProps): ReactNode {
   const rowStyles = useRowStyles();
+  const descriptionId = useId();
   return (
     <Touchable
       role="checkbox"
       accessibilityLabel={accessibilityLabel}
       accessibilityHint={description}
+      aria-describedby={description && descriptionId}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onValueChange(!value)}
       style={[rowStyles.row, disabled && { opacity: 0.5 }]}
     >
       <Icon icon={value ? SquareCheck : Square} size={22} color={value ? 'accent' : 'outline'} />
-      <RowText title={label} subtitle={description}>
+      <RowText title={label} subtitle={description} subtitleId={descriptionId}>
         {children}
       </RowText>
+      {trailing}
     </Touchable>
   );
 }
@@ -67,7 +74,7 @@ export function RadioGroup<Value extends string>({
 }: ChoiceProps<Value>): ReactNode {
   const rowStyles = useRowStyles();
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} {...ARROW_KEY_PROPS}>
       <Panel>
         {options.map((option) => {
           const isChecked = option.value === value;

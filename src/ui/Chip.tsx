@@ -4,11 +4,15 @@ import type { ReactNode } from 'react';
 
 import type { ChoiceProps } from './Checkbox';
 import { Row } from './Flex';
+import { ARROW_KEY_PROPS } from './host/keyHandlers';
+import { useFontScale } from './host/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme/metrics';
 import { createStyles } from './theme/useColors';
 import { Touchable } from './Touchable';
+
+const SEGMENT_WIDTH = 90;
 
 interface Props {
   readonly label: string;
@@ -32,6 +36,7 @@ export function Chip({
   grow,
 }: Props): ReactNode {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const visibleIcon = selected ? Check : icon;
   const color = selected ? 'accent' : 'text';
   return (
@@ -41,7 +46,11 @@ export function Chip({
       aria-checked={selected}
       onPress={onPress}
       feedback={selected ? 'fade' : 'highlight'}
-      style={[styles.chip, selected && styles.selected, grow && styles.grow]}
+      style={[
+        styles.chip,
+        selected && styles.selected,
+        grow && { flexGrow: 1, minWidth: SEGMENT_WIDTH * fontScale },
+      ]}
     >
       {visibleIcon && <Icon icon={visibleIcon} size={16} color={color} />}
       <Text variant="captionStrong" color={color}>
@@ -59,7 +68,7 @@ export function SegmentedControl<Value extends string>({
   onValueChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={label} wrap>
+    <Row role="radiogroup" aria-label={label} {...ARROW_KEY_PROPS} wrap>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -89,5 +98,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.panel,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  grow: { flexGrow: 1 },
 }));

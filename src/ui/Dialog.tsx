@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './Flex';
 import { createEscapeKeyProps } from './host/keyHandlers';
 import { useIsCompact } from './layout';
-import { ScrollArea } from './ScrollArea';
+import { ScrollArea, ScrollListenerContext } from './ScrollArea';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme/metrics';
 import { BACKDROP_COLOR } from './theme/palettes';
@@ -54,14 +54,16 @@ export function Dialog(props: Props): ReactNode {
               style={[styles.dialog, !scroll && styles.tall]}
             >
               {!isTitleScrolled && heading}
-              {scroll ? (
-                <ScrollArea>
-                  {isTitleScrolled && heading}
-                  <View style={styles.body}>{children}</View>
-                </ScrollArea>
-              ) : (
-                <View style={styles.fill}>{children}</View>
-              )}
+              <ScrollListenerContext value={null}>
+                {scroll ? (
+                  <ScrollArea>
+                    {isTitleScrolled && heading}
+                    <View style={styles.body}>{children}</View>
+                  </ScrollArea>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+              </ScrollListenerContext>
               <Row wrap justify="flex-end" style={styles.actions}>
                 {actions}
               </Row>

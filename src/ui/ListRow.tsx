@@ -15,11 +15,18 @@ interface RowTextProps {
   /** Shown beside the title. */
   readonly badges?: ReactNode;
   readonly subtitle?: string;
+  readonly subtitleId?: string;
   /** Further lines below the title. */
   readonly children?: ReactNode;
 }
 
-export function RowText({ title, badges, subtitle, children }: RowTextProps): ReactNode {
+export function RowText({
+  title,
+  badges,
+  subtitle,
+  subtitleId,
+  children,
+}: RowTextProps): ReactNode {
   const styles = useRowStyles();
   return (
     <View style={styles.text}>
@@ -28,7 +35,7 @@ export function RowText({ title, badges, subtitle, children }: RowTextProps): Re
         {badges}
       </View>
       {subtitle !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text id={subtitleId} variant="caption" color="textSecondary">
           {subtitle}
         </Text>
       )}

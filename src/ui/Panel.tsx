@@ -83,8 +83,14 @@ const useStyles = createStyles((colors) => {
     panel: { ...surface, borderRadius: RADIUS },
     padded: { padding: SPACE.lg, gap: SPACE.lg },
     divider: { borderTopWidth: 1, borderColor: colors.hairline },
-    row: { ...surface, borderTopWidth: 0 },
-    firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+    // The padding stands in for the first row's border: FlashList ignores a height change of 1.
+    row: { ...surface, borderTopWidth: 0, paddingTop: 1 },
+    firstRow: {
+      paddingTop: 0,
+      borderTopWidth: 1,
+      borderTopLeftRadius: RADIUS,
+      borderTopRightRadius: RADIUS,
+    },
     lastRow: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   };
 });

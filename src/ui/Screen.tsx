@@ -1,15 +1,15 @@
 import { useFocusEffect, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useContext, useRef, type ReactNode } from 'react';
+import { useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Row } from './Flex';
 import { recoverFocus, setWindowTitle } from './host/appWindow';
 import { createEscapeKeyProps } from './host/keyHandlers';
-import { useIsCompact } from './layout';
+import { useIsCompact, useIsWide } from './layout';
 import { navigateBack } from './navigateBack';
-import { ScrollArea } from './ScrollArea';
+import { ScrollArea, ScrollListenerContext } from './ScrollArea';
 import { IsListPaneContext } from './StackLayout';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACE } from './theme/metrics';
@@ -37,6 +37,8 @@ export function Screen(props: Props): ReactNode {
   const onBack = props.onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  const [isScrolled, setIsScrolled] = useState(false);
   const isListPane = useContext(IsListPaneContext);
   const screenRef = useRef<View>(null);
 
@@ -63,16 +65,23 @@ export function Screen(props: Props): ReactNode {
         </Row>
         <Toolbar gap="none">{actions}</Toolbar>
       </Row>
-      {scroll ? (
-        <ScrollArea contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollArea>
-      ) : (
-        <View style={[styles.column, styles.fill]}>{children}</View>
-      )}
+      <View style={[styles.headerRule, isScrolled && styles.visibleRule]} />
+      <ScrollListenerContext value={setIsScrolled}>
+        {scroll ? (
+          <ScrollArea contentContainerStyle={[styles.column, styles.content]}>
+            {children}
+          </ScrollArea>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+      </ScrollListenerContext>
       {footer && (
         <View style={styles.footer}>
-          <Row wrap justify="flex-end" style={[styles.column, styles.footerContent]}>
-            {footer}
-          </Row>
+          <View style={[styles.column, styles.footerContent]}>
+            <Row wrap justify="flex-end" style={isWide && !isListPane && styles.wideFooterButtons}>
+              {footer}
+            </Row>
+          </View>
         </View>
       )}
     </View>
@@ -97,9 +106,12 @@ const useStyles = createStyles((colors) => ({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
   header: { minHeight: 60, padding: SPACE.sm, paddingLeft: SPACE.xs },
+  headerRule: { height: 1, marginTop: -1 },
+  visibleRule: { backgroundColor: colors.hairline },
   titleRow: { flexGrow: 1, flexShrink: 1 },
   rootTitle: { paddingLeft: SPACE.md },
   content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.xs },
   footer: { borderTopWidth: 1, borderColor: colors.hairline },
+  wideFooterButtons: { alignSelf: 'flex-end', minWidth: 200 },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

@@ -30,7 +30,6 @@ export function StackLayout({ listPane, listPaneWidth = 360 }: Props): ReactNode
         <Stack
           screenOptions={{
             headerShown: false,
-            contentStyle: styles.content,
             animation: isSplit || isMotionReduced ? 'none' : 'default',
           }}
         />
@@ -43,5 +42,4 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   listPane: { maxWidth: '50%', borderRightWidth: 1, borderColor: colors.hairline },
   detailPane: { flex: 1 },
-  content: { backgroundColor: colors.background },
 }));

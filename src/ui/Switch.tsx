@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompact } from './layout';
@@ -73,17 +73,19 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactNode {
   const rowStyles = useRowStyles();
+  const descriptionId = useId();
   return (
     <Touchable
       role="switch"
       accessibilityLabel={accessibilityLabel}
       accessibilityHint={description}
+      aria-describedby={description && descriptionId}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onValueChange(!value)}
       style={rowStyles.row}
     >
-      <RowText title={label} subtitle={description} />
+      <RowText title={label} subtitle={description} subtitleId={descriptionId} />
       <SwitchTrack value={value} disabled={disabled} />
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from './host/ListCell';
 import { PanelRow } from './Panel';
 import { ScrollArea } from './ScrollArea';
 import { SPACE } from './theme/metrics';
@@ -42,6 +43,7 @@ export function VirtualList<Item>(props: Props<Item>): ReactNode {
       ListHeaderComponent={headerView}
       ListFooterComponent={footerView}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+      CellRendererComponent={ListCell}
       renderScrollComponent={ScrollArea}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { compareShallow } from 'mobx';
+import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -40,7 +41,7 @@ interface Props {
   readonly beacon: BeaconConfig | undefined;
 }
 
-export function BeaconEditor({ group, beacon }: Props): ReactNode {
+export const BeaconEditor = observer(function BeaconEditor({ group, beacon }: Props): ReactNode {
   const { broadcastCommands, library, libraryEditor } = useServices();
   const runCommand = useCommand();
   const confirm = useConfirm();
@@ -60,7 +61,12 @@ export function BeaconEditor({ group, beacon }: Props): ReactNode {
   });
   const values = { ...savedValues, ...useWatch({ control }) };
   const hasUnsavedChanges = !compareShallow(values, savedValues);
-  const allowLeave = useUnsavedChangesGuard(hasUnsavedChanges);
+  const isOnAir = beacon !== undefined && broadcastCommands.getBeaconState(beacon.id) !== 'off';
+  // The power of a live beacon stores itself, also after the editor has closed.
+  const discardableValues = isOnAir
+    ? { ...values, measuredPower: savedValues.measuredPower }
+    : values;
+  const allowLeave = useUnsavedChangesGuard(!compareShallow(discardableValues, savedValues));
   const pairText = `${values.major}/${values.minor}`;
   const [pairError, setPairError] = useState<{ pairText: string; message: string } | null>(null);
 
@@ -96,8 +102,8 @@ export function BeaconEditor({ group, beacon }: Props): ReactNode {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await broadcastCommands.stopAndDeleteBeacon(id);
     closeEditor();
+    await broadcastCommands.stopAndDeleteBeacon(id);
   }
 
   return (
@@ -152,7 +158,12 @@ export function BeaconEditor({ group, beacon }: Props): ReactNode {
             }
           />
         )}
-        <MeasuredPowerField control={control} beacon={beacon} onSubmit={saveAndClose} />
+        <MeasuredPowerField
+          control={control}
+          beacon={beacon}
+          isOnAir={isOnAir}
+          onSubmit={saveAndClose}
+        />
       </Column>
       {beacon && (
         <Column>
@@ -167,4 +178,4 @@ export function BeaconEditor({ group, beacon }: Props): ReactNode {
       )}
     </Screen>
   );
-}
+});

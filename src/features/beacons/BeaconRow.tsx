@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { formatPair } from '../../core/beacon/identity';
 import { formatDbm } from '../../core/common/text';
 import type { BeaconConfig } from '../../core/library/model';
-import { Badge, ListRow, Switch, Text } from '../../ui';
+import { Badge, ListRow, Row, Switch, Text } from '../../ui';
 import { useBroadcastSwitch } from './useBroadcastSwitch';
 
 const STATE_BADGES = {
@@ -48,9 +48,13 @@ export const BeaconRow = observer(function BeaconRow({ beacon, isDuplicate }: Pr
         />
       }
     >
-      <Text variant="monoCaption" color="textSecondary">
-        {values.join(' · ')}
-      </Text>
+      <Row wrap gap="md" style={{ rowGap: 0 }}>
+        {values.map((value) => (
+          <Text key={value} variant="monoCaption" color="textSecondary">
+            {value}
+          </Text>
+        ))}
+      </Row>
     </ListRow>
   );
 });

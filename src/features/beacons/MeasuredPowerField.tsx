@@ -1,4 +1,3 @@
-import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
@@ -19,6 +18,7 @@ import { beaconFormSchema, type BeaconFormValues } from './beaconForm';
 interface Props {
   readonly control: Control<BeaconFormValues, unknown, BeaconInput>;
   readonly beacon: BeaconConfig | undefined;
+  readonly isOnAir: boolean;
   readonly onSubmit: () => void;
 }
 
@@ -43,18 +43,12 @@ function useStorePower(beaconId: string | undefined): (measuredPower: number) =>
   );
 }
 
-export const MeasuredPowerField = observer(function MeasuredPowerField({
-  control,
-  beacon,
-  onSubmit,
-}: Props): ReactNode {
-  const { broadcastCommands } = useServices();
+export function MeasuredPowerField({ control, beacon, isOnAir, onSubmit }: Props): ReactNode {
   const {
     field: { ref, value: powerText, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'measuredPower' });
   const storePower = useStorePower(beacon?.id);
-  const isOnAir = beacon !== undefined && broadcastCommands.getBeaconState(beacon.id) !== 'off';
   const power = parsePower(powerText) ?? beacon?.measuredPower ?? DEFAULT_MEASURED_POWER;
 
   function changePowerText(text: string): void {
@@ -90,4 +84,4 @@ export const MeasuredPowerField = observer(function MeasuredPowerField({
       <AppearAtField onApply={(value) => changePowerText(`${value}`)} />
     </Panel>
   );
-});
+}

@@ -53,8 +53,9 @@ const GroupDetail = observer(function GroupDetail({
       destructive: true,
     });
     if (!isConfirmed) return;
-    await broadcastCommands.stopAndDeleteGroup(group.id);
+    // The screen closes first, so that it does not turn into "Not found" while it slides away.
     router.dismissTo('/beacons');
+    await broadcastCommands.stopAndDeleteGroup(group.id);
   }
 
   const header = (

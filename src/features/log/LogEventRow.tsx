@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getUuidPrefix } from '../../core/beacon/identity';
 import type { LogEvent } from '../../core/log/LogEvent';
-import { Badge, createStyles, Icon, Row, SPACE, Text } from '../../ui';
+import { Badge, createStyles, Icon, Row, SPACE, Text, useIsCompact } from '../../ui';
 import { EVENT_TYPE_STYLES } from './eventTypes';
 import { formatDate, formatEventTime } from './formatTime';
 
@@ -20,13 +20,14 @@ export const LogEventRow = memo(function LogEventRow({
   showsDate,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { icon, color } = EVENT_TYPE_STYLES[event.type];
   const uuidPrefix = event.uuid === null ? '' : getUuidPrefix(event.uuid);
   return (
     <View accessible style={[styles.row, isLinked && styles.linked]}>
       <Row wrap justify="space-between" style={styles.legend}>
         <Row>
-          <Icon icon={icon} size={15} color={color} />
+          {!isCompact && <Icon icon={icon} size={15} color={color} />}
           <Text variant="monoCaption" color={color}>
             {event.type}
           </Text>

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { formatCount, formatInteger } from '../../core/common/text';
 import { LOG_EVENT_TYPES, type LogEvent, type LogEventType } from '../../core/log/LogEvent';
-import { Button, Chip, Dialog, Row } from '../../ui';
-import { EVENT_TYPE_STYLES } from './eventTypes';
+import { Button, Checkbox, Dialog, Panel, Text } from '../../ui';
 
 interface Props {
   readonly events: readonly LogEvent[];
@@ -17,17 +16,21 @@ export function TypeFilterButton({ events, selectedTypes, onChange }: Props): Re
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
 
-  function renderChip(type: LogEventType): ReactNode {
-    const isSelected = selectedTypes.includes(type);
+  function renderCheckbox(type: LogEventType): ReactNode {
     const eventCount = events.filter((event) => event.type === type).length;
     const otherTypes = selectedTypes.filter((selectedType) => selectedType !== type);
     return (
-      <Chip
+      <Checkbox
         key={type}
-        label={`${type} (${formatInteger(eventCount)})`}
-        icon={EVENT_TYPE_STYLES[type].icon}
-        selected={isSelected}
-        onPress={() => onChange(isSelected ? otherTypes : [...otherTypes, type])}
+        label={type}
+        accessibilityLabel={`${type}, ${formatCount(eventCount, 'event')}`}
+        trailing={
+          <Text variant="monoCaption" color="textSecondary">
+            {formatInteger(eventCount)}
+          </Text>
+        }
+        value={selectedTypes.includes(type)}
+        onValueChange={(isSelected) => onChange(isSelected ? [...otherTypes, type] : otherTypes)}
       />
     );
   }
@@ -55,7 +58,7 @@ export function TypeFilterButton({ events, selectedTypes, onChange }: Props): Re
             </>
           }
         >
-          <Row wrap>{LOG_EVENT_TYPES.map(renderChip)}</Row>
+          <Panel>{LOG_EVENT_TYPES.map(renderCheckbox)}</Panel>
         </Dialog>
       )}
     </>

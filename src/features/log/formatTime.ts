@@ -3,7 +3,8 @@ function padNumber(value: number, digitCount = 2): string {
 }
 
 /** Local time as "14:03:07". */
-function formatTimeOfDay(date: Date): string {
+export function formatTimeOfDay(epochMs: number): string {
+  const date = new Date(epochMs);
   return [date.getHours(), date.getMinutes(), date.getSeconds()]
     .map((value) => padNumber(value))
     .join(':');
@@ -11,8 +12,7 @@ function formatTimeOfDay(date: Date): string {
 
 /** Local time as "14:03:07.251". */
 export function formatEventTime(epochMs: number): string {
-  const date = new Date(epochMs);
-  return `${formatTimeOfDay(date)}.${padNumber(date.getMilliseconds(), 3)}`;
+  return `${formatTimeOfDay(epochMs)}.${padNumber(new Date(epochMs).getMilliseconds(), 3)}`;
 }
 
 /** The local date as "2026-03-09". */
@@ -23,5 +23,5 @@ export function formatDate(epochMs: number): string {
 
 /** Local time as "2026-03-09 14:03:07". */
 export function formatDateTime(epochMs: number): string {
-  return `${formatDate(epochMs)} ${formatTimeOfDay(new Date(epochMs))}`;
+  return `${formatDate(epochMs)} ${formatTimeOfDay(epochMs)}`;
 }

@@ -85,10 +85,7 @@ export const PermissionScreen = observer(function PermissionScreen(): ReactNode 
         <EmptyState icon={icon} tone="warning" title={statusTitle} description={reason} />
         <Section title="What to do">
           <Panel padded>
-            {access.status.detail !== null && (
-              <Text variant="bodyStrong">{access.status.detail}</Text>
-            )}
-            <Text>{remedy}</Text>
+            <Text>{access.status.detail ?? remedy}</Text>
           </Panel>
         </Section>
       </Column>

@@ -5,6 +5,7 @@ import { PATH_LOSS_RANGE, STALE_SECONDS_RANGE, type Settings } from '../../core/
 import { Panel, Screen, Section, SegmentedControl, SwitchRow } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
+import { SyncSettingsSection } from '../sync/SyncSettingsSection';
 import { AboutSection } from './AboutSection';
 import { SettingSlider } from './SettingSlider';
 
@@ -25,6 +26,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
 
   return (
     <Screen title="Settings">
+      <SyncSettingsSection />
       <Section title="Scanning">
         <Panel>
           <SettingSlider

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -39,7 +39,7 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
         <Text variant="captionStrong" color="accent" style={styles.fill}>
           On air {formatPair(beacon)}
         </Text>
-        <IconButton label="Stop broadcast" icon={Square} onPress={stopBroadcast} />
+        <IconButton label="Stop broadcast" icon={CircleStop} onPress={stopBroadcast} />
       </Row>
     );
   }
@@ -61,7 +61,7 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
       <Button
         label="Stop"
         accessibilityLabel="Stop broadcast"
-        icon={Square}
+        icon={CircleStop}
         onPress={stopBroadcast}
       />
     </Row>

@@ -1,14 +1,28 @@
-import { Slot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DefaultTheme, Slot, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 
-import { ConfirmProvider } from '../../ui';
+import { ConfirmProvider, PALETTES, useColors } from '../../ui';
 import { LinkConfirmationDialog } from '../links/LinkConfirmationDialog';
+import { WakeLock } from './WakeLock';
 
 export function RootLayout(): ReactNode {
+  const colors = useColors();
+  // Navigators paint this behind their screens, where it shows during a transition.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colors === PALETTES.dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors],
+  );
   return (
-    <ConfirmProvider>
-      <Slot />
-      <LinkConfirmationDialog />
-    </ConfirmProvider>
+    <NavigationThemeProvider value={navigationTheme}>
+      <ConfirmProvider>
+        <Slot />
+        <WakeLock />
+        <LinkConfirmationDialog />
+      </ConfirmProvider>
+    </NavigationThemeProvider>
   );
 }

@@ -1,14 +1,15 @@
 import { reloadAppAsync } from 'expo';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import type { StartupState } from '../../core/AppStartup';
-import { Button } from '../../ui';
+import { Button, useColors } from '../../ui';
 import { StatusPage } from './StatusPage';
 
 export function StartupScreen({ state }: { readonly state: StartupState }): ReactNode {
+  const colors = useColors();
   switch (state.phase) {
     case 'storage-locked':
       return (
@@ -31,6 +32,6 @@ export function StartupScreen({ state }: { readonly state: StartupState }): Reac
         </StatusPage>
       );
     default:
-      return <StatusPage icon={Radio} title="Starting…" />;
+      return <ActivityIndicator aria-label="Starting" color={colors.accent} style={{ flex: 1 }} />;
   }
 }

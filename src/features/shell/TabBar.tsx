@@ -8,7 +8,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, Icon, RADIUS, SPACE, Text, Touchable, useIsCompact } from '../../ui';
+import {
+  ARROW_KEY_PROPS,
+  createStyles,
+  Icon,
+  RADIUS,
+  SPACE,
+  Text,
+  Touchable,
+  useIsCompact,
+} from '../../ui';
 
 export const TABS: readonly { name: string; label: string; icon: LucideIcon }[] = [
   { name: 'beacons', label: 'Beacons', icon: RadioTower },
@@ -64,7 +73,12 @@ export function TabBar({ variant, selectedName, onSelect }: Props): ReactNode {
         style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
       >
         <ScrollView>
-          <View role="tablist" aria-orientation="vertical" style={styles.railTabs}>
+          <View
+            role="tablist"
+            aria-orientation="vertical"
+            {...ARROW_KEY_PROPS}
+            style={styles.railTabs}
+          >
             {tabs}
           </View>
         </ScrollView>
@@ -73,7 +87,7 @@ export function TabBar({ variant, selectedName, onSelect }: Props): ReactNode {
   }
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.barTabs}>
+      <View role="tablist" {...ARROW_KEY_PROPS} style={styles.barTabs}>
         {tabs}
       </View>
     </View>

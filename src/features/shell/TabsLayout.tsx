@@ -1,7 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { useColors } from '../../ui';
 import { useNotificationNavigation } from '../monitoring/useNotificationNavigation';
 import { AppFrame } from './AppFrame';
 import { TABS } from './TabBar';
@@ -12,6 +11,11 @@ function renderFrame({ state, children, ...layoutProps }: LayoutProps): ReactEle
   // The type of `layout` omits the events of the navigator that calls it.
   const navigation = layoutProps.navigation as unknown as BottomTabBarProps['navigation'];
   const selectedRoute = state.routes[state.index];
+  // The permission screen has no tab, so the tab that opened it stays selected.
+  const selectedTabName = state.history
+    .map(({ key }) => state.routes.find((route) => route.key === key)?.name)
+    .filter((name) => TABS.some((tab) => tab.name === name))
+    .at(-1);
 
   function selectTab(name: string): void {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -21,21 +25,20 @@ function renderFrame({ state, children, ...layoutProps }: LayoutProps): ReactEle
   }
 
   return (
-    <AppFrame selectedTabName={selectedRoute?.name} onSelectTab={selectTab}>
+    <AppFrame selectedTabName={selectedTabName} onSelectTab={selectTab}>
       {children}
     </AppFrame>
   );
 }
 
 export function TabsLayout(): ReactNode {
-  const colors = useColors();
   useNotificationNavigation();
   return (
     <Tabs
       layout={renderFrame}
       tabBar={() => null}
       backBehavior="history"
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

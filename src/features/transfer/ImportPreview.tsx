@@ -1,15 +1,25 @@
+import { router } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Info from 'lucide-react-native/icons/info';
-import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { formatPair } from '../../core/beacon/identity';
 import { formatCount, formatInteger } from '../../core/common/text';
 import type { ExportedGroup } from '../../core/transfer/exportFile';
 import { renameDuplicateGroups } from '../../core/transfer/renameDuplicateGroups';
-import { Badge, Button, EmptyState, ListRow, Screen, Text, VirtualList } from '../../ui';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  ListRow,
+  Screen,
+  SectionLabel,
+  Text,
+  VirtualList,
+} from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
+import type { PreviewControls } from './DocumentImportScreen';
 
 const MAX_LISTED_BEACON_COUNT = 4;
 
@@ -22,22 +32,16 @@ function describeBeacons({ beacons }: ExportedGroup): string {
   return names.join(', ') + (unlistedCount > 0 ? ` and ${formatInteger(unlistedCount)} more` : '');
 }
 
-interface Props {
+interface Props extends PreviewControls {
   readonly groups: readonly ExportedGroup[];
-  readonly onBack: () => void;
-  readonly onImport: () => Promise<void>;
 }
 
-export const ImportPreview = observer(function ImportPreview({
-  groups,
-  onBack,
-  onImport,
-}: Props): ReactNode {
-  const existingGroups = useServices().library.groups;
+export function ImportPreview({ groups, onBack, allowLeave }: Props): ReactNode {
+  const { library, libraryEditor, notices } = useServices();
   const runCommand = useCommand();
   const [isImporting, setIsImporting] = useState(false);
   // Captured when the preview opens: after the import, every group would be its own duplicate.
-  const [initialGroups] = useState(existingGroups);
+  const [initialGroups] = useState(library.groups);
   const renamedGroups = useMemo(
     () => renameDuplicateGroups(groups, initialGroups),
     [groups, initialGroups],
@@ -45,9 +49,16 @@ export const ImportPreview = observer(function ImportPreview({
   const groupCountText = formatCount(groups.length, 'group');
   const beaconCount = groups.reduce((count, group) => count + group.beacons.length, 0);
 
+  async function importGroups(): Promise<void> {
+    await libraryEditor.importGroups(groups);
+    notices.showInfo(`Imported ${groupCountText}`);
+    allowLeave();
+    router.dismissTo('/beacons');
+  }
+
   function startImport(): void {
     setIsImporting(true);
-    runCommand(() => onImport().finally(() => setIsImporting(false)));
+    runCommand(() => importGroups().finally(() => setIsImporting(false)));
   }
 
   return (
@@ -71,10 +82,14 @@ export const ImportPreview = observer(function ImportPreview({
         items={renamedGroups}
         getKey={(_, index) => `${index}`}
         header={
-          <Text color="textSecondary">
-            The export holds {groupCountText} and {formatCount(beaconCount, 'beacon')}. Your own
-            groups stay as they are.
-          </Text>
+          <>
+            <Text color="textSecondary">
+              These are added as new groups. Your own stay as they are.
+            </Text>
+            <SectionLabel>
+              {groupCountText} · {formatCount(beaconCount, 'beacon')}
+            </SectionLabel>
+          </>
         }
         renderItem={(group, index) => (
           <ListRow
@@ -104,4 +119,4 @@ export const ImportPreview = observer(function ImportPreview({
       />
     </Screen>
   );
-});
+}

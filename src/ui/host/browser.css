@@ -1,5 +1,13 @@
 /* What React Native styles cannot express: pseudo-classes and the parts of a range input. */
 
+/* Hinting to whole pixels spaces IBM Plex unevenly on low-density screens. */
+body,
+button,
+input,
+textarea {
+  text-rendering: geometricPrecision;
+}
+
 /* Inside the control, so that a panel that clips its rows does not clip the ring. */
 :where(button, [role], input[type='range']):focus-visible {
   outline-style: solid;

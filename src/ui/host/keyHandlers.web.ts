@@ -19,3 +19,27 @@ export const createEscapeKeyProps: CreateKeyProps = (onKey) => ({
     onKey();
   },
 });
+
+const ARROW_KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** For a radio group or a tab list: an arrow key focuses and selects the neighbouring option. */
+export const ARROW_KEY_PROPS: DOMAttributes<Element> = {
+  onKeyDown(event) {
+    const step = ARROW_KEY_STEPS[event.key];
+    if (!step || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    const options = Array.from(
+      event.currentTarget.querySelectorAll<HTMLElement>('[role=radio], [role=tab]'),
+    );
+    const nextOption = options.at(
+      (options.indexOf(event.target as HTMLElement) + step) % options.length,
+    );
+    nextOption?.focus();
+    nextOption?.click();
+  },
+};
