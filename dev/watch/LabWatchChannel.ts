@@ -76,7 +76,7 @@ export class LabWatchLink implements WatchLink {
   }
 }
 
-export interface PlayedHaptic {
+interface PlayedHaptic {
   readonly sequence: number;
   readonly haptic: Haptic;
 }
