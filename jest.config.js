@@ -11,6 +11,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens'],
+    // expo-font imports expo-asset without declaring it. Metro looks among Expo's packages too.
+    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
     transform: { [SOURCE_PATTERN]: babel, '\\.mjs$': babel },

@@ -24,7 +24,7 @@ export const LogEventRow = memo(function LogEventRow({
   const { icon, color } = EVENT_TYPE_STYLES[event.type];
   const uuidPrefix = event.uuid === null ? '' : getUuidPrefix(event.uuid);
   return (
-    <View accessible style={[styles.row, isLinked && styles.linked]}>
+    <View accessible testID="log-event" style={[styles.row, isLinked && styles.linked]}>
       <Row wrap justify="space-between" style={styles.legend}>
         <Row>
           {!isCompact && <Icon icon={icon} size={15} color={color} />}
