@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { cp, rm } from 'node:fs/promises';
+import { cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 const PROJECT_DIRECTORY = join(__dirname, '..');
 const NOBLE = '@stoprocent/noble';
@@ -16,40 +16,51 @@ const NOBLE_PATHS = [
 ].map((path) => `node_modules/${path}`);
 
 /** Gives an ES module the CommonJS variables that the bundled sources use. */
-const BANNER = `#!/usr/bin/env node
-const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);
+const BANNER = `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
+
+const BUNDLE_OPTIONS: BuildOptions = {
+  absWorkingDir: PROJECT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  banner: { js: BANNER },
+  logLevel: 'warning',
+};
 
 function copyProjectPath(path: string, destination: string): Promise<void> {
   return cp(join(PROJECT_DIRECTORY, path), destination, { recursive: true });
 }
 
-async function bundleProgram(
-  entryPath: string,
-  outputDirectory: string,
-  fileName: string,
-): Promise<void> {
+async function resetOutputDirectory(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
-  await build({
-    absWorkingDir: PROJECT_DIRECTORY,
-    entryPoints: [entryPath],
-    outfile: join(outputDirectory, fileName),
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    banner: { js: BANNER },
-    external: [NOBLE],
-    logLevel: 'warning',
-  });
   await copyProjectPath('LICENSE', join(outputDirectory, 'LICENSE'));
 }
 
-/** Writes a directory that runs on Linux, macOS and Windows with only Node and a browser. */
+/** Writes a directory that needs only Node, and a browser for the window. */
 export async function buildDesktop(outputDirectory: string, appDirectory: string): Promise<void> {
-  await bundleProgram('desktop/bundleMain.ts', outputDirectory, 'beacon.mjs');
-  await cp(appDirectory, join(outputDirectory, 'app'), { recursive: true });
-  await copyProjectPath('desktop/radio/noble/helpers', join(outputDirectory, 'helpers'));
+  const libraryDirectory = join(outputDirectory, 'lib');
+  await resetOutputDirectory(outputDirectory);
+  await build({
+    ...BUNDLE_OPTIONS,
+    entryPoints: {
+      main: 'desktop/bundleMain.ts',
+      advertisementCleanupMain: 'desktop/radio/bluez/advertisementCleanupMain.ts',
+    },
+    outdir: libraryDirectory,
+    // A command then parses only the code that it uses.
+    splitting: true,
+    external: [NOBLE],
+  });
+  await writeFile(
+    join(outputDirectory, 'beacon.mjs'),
+    "#!/usr/bin/env node\nimport './lib/main.js';\n",
+    { mode: 0o755 },
+  );
+  await writeFile(join(libraryDirectory, 'package.json'), JSON.stringify({ type: 'module' }));
+  await cp(appDirectory, join(libraryDirectory, 'app'), { recursive: true });
+  await copyProjectPath('desktop/radio/noble/helpers', join(libraryDirectory, 'helpers'));
   await copyProjectPath('examples', join(outputDirectory, 'examples'));
 
   if (!existsSync(join(PROJECT_DIRECTORY, 'node_modules', NOBLE))) {
@@ -59,6 +70,8 @@ export async function buildDesktop(outputDirectory: string, appDirectory: string
   for (const path of NOBLE_PATHS) await copyProjectPath(path, join(outputDirectory, path));
 }
 
-export function buildServer(outputDirectory: string): Promise<void> {
-  return bundleProgram('server/main.ts', outputDirectory, 'server.mjs');
+export async function buildServer(outputDirectory: string): Promise<void> {
+  await resetOutputDirectory(outputDirectory);
+  const outfile = join(outputDirectory, 'server.mjs');
+  await build({ ...BUNDLE_OPTIONS, entryPoints: ['server/main.ts'], outfile });
 }

@@ -11,7 +11,6 @@ const HASH_PATH = `${OUTPUT_DIRECTORY}.hash`;
 const INPUT_PATHS = [
   'app.config.ts',
   'assets',
-  'babel.config.js',
   'index.tsx',
   'package-lock.json',
   'package.json',

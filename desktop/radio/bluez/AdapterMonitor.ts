@@ -151,7 +151,7 @@ export class AdapterMonitor implements StatusSource {
       if (this.selectedAdapter?.isPowered) return;
     }
     const candidates = [...this.adapterByPath.values()]
-      .filter(({ path }) => !this.requestedName || path.endsWith(`/${this.requestedName}`))
+      .filter(({ name }) => !this.requestedName || name === this.requestedName)
       .sort((left, right) => compareCodeUnits(left.path, right.path));
     this.setAdapter(candidates.find(({ isPowered }) => isPowered) ?? candidates[0]);
   }

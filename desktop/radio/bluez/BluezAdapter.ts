@@ -1,3 +1,5 @@
+import { posix } from 'node:path';
+
 import type { Unsubscribe } from '../../../src/core/common/Emitter';
 import type { MethodCall, Signal, SystemBus, VariantEntries } from './SystemBus';
 
@@ -57,6 +59,11 @@ export class BluezAdapter {
     this.bus = bus;
     this.daemonName = daemonName;
     this.path = path;
+  }
+
+  /** Such as "hci0". */
+  get name(): string {
+    return posix.basename(this.path);
   }
 
   callMethod(call: Omit<MethodCall, 'destination' | 'path'>): Promise<void> {

@@ -1,19 +1,25 @@
-import { APPLE_COMPANY_ID, encodeManufacturerData } from '../../../src/core/beacon/encode';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
 import type { IBeacon } from '../../../src/core/beacon/identity';
 import { UserError } from '../../../src/core/common/errors';
 import type { Advertiser } from '../RadioDriver';
 import type { AdapterMonitor } from './AdapterMonitor';
-import { ADVERTISING_MANAGER_INTERFACE, type BluezAdapter } from './BluezAdapter';
-import { isBusError, type InterfaceDescription } from './SystemBus';
+import { registerAdvertisement, unregisterAdvertisement } from './advertisement';
+import type { BluezAdapter } from './BluezAdapter';
+import { isBusError } from './SystemBus';
 
-const ADVERTISEMENT_PATH = '/blebeaconsimulator/advertisement';
-const ADVERTISEMENT_INTERFACE: InterfaceDescription = {
-  name: 'org.bluez.LEAdvertisement1',
-  methods: { Release: ['', ''] },
-  properties: { Type: 's', ManufacturerData: 'a{qv}', MinInterval: 'u', MaxInterval: 'u' },
-};
-/** The usual iBeacon interval, and the minimum for a Bluetooth 4 non-connectable advertisement. */
-const ADVERTISING_INTERVAL_MS = 100;
+/** Without an extension, so that it names both the source file and the built one. */
+const CLEANUP_SCRIPT_PATH = join(__dirname, 'advertisementCleanupMain');
+
+/** The process is detached, because Bluetooth can return long after this one has exited. */
+async function startCleanupProcess({ name }: BluezAdapter): Promise<void> {
+  const args = [...process.execArgv, CLEANUP_SCRIPT_PATH, name];
+  const child = spawn(process.execPath, args, { detached: true, stdio: 'ignore' });
+  child.unref();
+  await once(child, 'spawn');
+}
 
 export class BluezAdvertiser implements Advertiser {
   private readonly monitor: AdapterMonitor;
@@ -27,24 +33,10 @@ export class BluezAdvertiser implements Advertiser {
     const adapter = this.monitor.getAdapter();
     // BlueZ also accepts a new payload through PropertiesChanged, but does not confirm that.
     await this.stop();
-    adapter.bus.exportObject(ADVERTISEMENT_PATH, ADVERTISEMENT_INTERFACE, {
-      Type: 'broadcast',
-      ManufacturerData: [[APPLE_COMPANY_ID, ['ay', encodeManufacturerData(beacon)]]],
-      MinInterval: ADVERTISING_INTERVAL_MS,
-      MaxInterval: ADVERTISING_INTERVAL_MS,
-      Release: () => {
-        if (!this.registeredAdapter) return;
-        this.registeredAdapter = null;
-        onLost(new UserError('The Bluetooth service ended the broadcast'));
-      },
-    });
-
     try {
-      await adapter.callMethod({
-        interface: ADVERTISING_MANAGER_INTERFACE,
-        member: 'RegisterAdvertisement',
-        signature: 'oa{sv}',
-        body: [ADVERTISEMENT_PATH, []],
+      await registerAdvertisement(adapter, beacon, () => {
+        if (this.registeredAdapter)
+          onLost(new UserError('The Bluetooth service ended the broadcast'));
       });
     } catch (cause) {
       if (!isBusError(cause, 'NotPermitted')) throw cause;
@@ -56,16 +48,13 @@ export class BluezAdvertiser implements Advertiser {
 
   async stop(): Promise<void> {
     const adapter = this.registeredAdapter;
+    if (!adapter) return;
     this.registeredAdapter = null;
-    try {
-      await adapter?.callMethod({
-        interface: ADVERTISING_MANAGER_INTERFACE,
-        member: 'UnregisterAdvertisement',
-        signature: 'o',
-        body: [ADVERTISEMENT_PATH],
-      });
-    } catch {
-      // The registration has already ended, with the adapter, the daemon or the bus connection.
-    }
+    // BlueZ reports success while the adapter is off, although the kernel refuses the removal.
+    const isRemoved = await unregisterAdvertisement(adapter).then(
+      () => adapter.isPowered,
+      () => false,
+    );
+    if (!isRemoved) await startCleanupProcess(adapter);
   }
 }

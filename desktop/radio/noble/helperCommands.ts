@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { POWERSHELL, POWERSHELL_OPTIONS } from '../../system/powershell';
 import type { HelperCommand } from './HelperProcess';
 
-/** The build copies this directory next to beacon.mjs. */
+/** The build copies this directory next to the bundled code. */
 const HELPERS_DIRECTORY = join(__dirname, 'helpers');
 
 export const HELPER_COMMANDS: Record<'darwin' | 'win32', HelperCommand> = {

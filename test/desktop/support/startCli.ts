@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { PassThrough, Readable } from 'node:stream';
 
 import { createProgram } from '../../../desktop/cli/createProgram';
@@ -12,7 +13,7 @@ interface CliOptions {
   isTTY?: boolean;
 }
 
-export function createTestContext(options: CliOptions = {}) {
+function createTestContext(options: CliOptions = {}) {
   const { stdin = '', radio = new FakeRadio({ runsInBackground: true }), isTTY = false } = options;
   const output = { stdout: '', stderr: '' };
   const createOutput = (name: keyof typeof output) => {
@@ -47,7 +48,7 @@ export function startCli(args: string[], options?: CliOptions) {
     await new Promise((resolve) => process.nextTick(resolve));
     return { exitCode, ...output };
   });
-  return { output, radio, requestStop, result };
+  return { output, radio, requestStop, result, firstMessage: once(context.stderr, 'data') };
 }
 
 export function runCliToEnd(args: string[], options?: CliOptions) {

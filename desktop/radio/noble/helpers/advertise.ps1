@@ -32,7 +32,7 @@ function Start-Publisher($Publisher) {
 
 function Stop-Publisher($Publisher) {
   $Publisher.Stop()
-  while ($Publisher.Status -eq 'Stopping' -and -not $nextRequest.IsCompleted) {
+  while ($Publisher.Status -in 'Started', 'Stopping' -and -not $nextRequest.IsCompleted) {
     Start-Sleep -Milliseconds $TransitionPollMs
   }
 }

@@ -1,0 +1,26 @@
+// Stands in for advertise.swift and advertise.ps1. Usage: scriptedHelper.mjs STATE_FILE [BEHAVIOUR]
+// While it advertises, STATE_FILE holds the request line.
+import { renameSync, writeFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
+
+const [statePath, behaviour] = process.argv.slice(2);
+
+function writeState(text) {
+  writeFileSync(`${statePath}.tmp`, text);
+  renameSync(`${statePath}.tmp`, statePath);
+}
+
+function exitWithFailure(reason) {
+  console.error(reason);
+  process.exit(1);
+}
+
+process.on('exit', () => writeState(''));
+
+for await (const request of createInterface(process.stdin)) {
+  if (behaviour === 'refuse') exitWithFailure('The adapter cannot advertise.');
+  writeState(request === 'stop' ? '' : request);
+  // PowerShell ends its lines with CRLF.
+  process.stdout.write('ok\r\n');
+  if (behaviour === 'abort') exitWithFailure('Another program took the adapter.');
+}
