@@ -1,6 +1,7 @@
-import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
+import pg from 'pg';
 
-import type { Schema } from './schema';
+import { createClientConfig, createKysely } from './connection';
 
 // Times are epoch milliseconds. The synced tables have no foreign key to `users`: every write to
 // them holds the user's row lock, and a key would add a trigger call for each pushed row.
@@ -88,8 +89,11 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /** Kysely's migrator holds an advisory lock, so several instances can call this at once. */
-export async function migrateDatabase(database: Kysely<Schema>): Promise<void> {
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  // A pool of its own: the timeouts and planner settings for requests do not suit a migration.
+  const database = createKysely(new pg.Pool(createClientConfig(databaseUrl)));
   const provider = { getMigrations: async (): Promise<typeof MIGRATIONS> => MIGRATIONS };
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  await database.destroy();
   if (error) throw error;
 }

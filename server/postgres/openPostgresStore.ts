@@ -9,19 +9,13 @@ import { PostgresRowStore } from './PostgresRowStore';
 
 /** Connects to the database at `databaseUrl` and migrates it. */
 export async function openPostgresStore(databaseUrl: string, logger: BaseLogger): Promise<Store> {
+  await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl, logger);
-  const database = createKysely(pool);
-  try {
-    await migrateDatabase(database);
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
   const listener = new ChangeListener(databaseUrl, logger);
   await listener.connect();
 
   return {
-    accounts: new PostgresAccountStore(database, pool),
+    accounts: new PostgresAccountStore(createKysely(pool), pool),
     rows: new PostgresRowStore(pool),
     onUserChange: listener.changes.subscribe,
     async checkHealth() {

@@ -1,7 +1,7 @@
 import CircleUser from 'lucide-react-native/icons/circle-user';
+import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
@@ -25,7 +25,7 @@ import { SyncStatusRow } from './SyncStatusRow';
 import { useServerCall } from './useServerCall';
 
 export const DELETION_EFFECT =
-  'The server erases your address and everything you synced. Your devices keep their data and are signed out.';
+  'Deleting the account erases your address and synced data from the server. Your devices keep their data and are signed out.';
 
 interface Props {
   readonly user: Owner;
@@ -55,7 +55,7 @@ export const AccountOverview = observer(function AccountOverview({ user, loop }:
         <SyncStatusRow loop={loop} />
         {replica.outbox.rejectedCount > 0 && (
           <ListRow
-            icon={TriangleAlert}
+            icon={List}
             title="Items not synced"
             subtitle="See what the server refused, and why"
             onPress={() => setIsRejectedListOpen(true)}
@@ -83,7 +83,6 @@ export const AccountOverview = observer(function AccountOverview({ user, loop }:
             <Button
               label="Delete account"
               icon={Trash}
-              variant="danger"
               busy={deletion.isPending}
               onPress={() => runCommand(confirmDeletion)}
             />

@@ -43,6 +43,8 @@ export function CodeStep({ email, submitLabel, warning, onSubmit, onResend }: Pr
     <Screen
       title="Enter the code"
       backHref="/settings"
+      // A destructive step must not be waiting when the user next opens this screen.
+      onBack={warning ? () => account.cancelCodeRequest() : undefined}
       footer={
         <>
           <Button label="Cancel" onPress={() => account.cancelCodeRequest()} grow />
