@@ -1,6 +1,5 @@
 // An advertising payload is a sequence of elements: a length byte, a type byte, then the value.
 // An element is addressed by the offset of its length byte.
-import { readUint8 } from './bytes';
 
 export const NOT_FOUND = -1;
 /** From the length byte to the value. */
@@ -9,16 +8,16 @@ export const VALUE_OFFSET = 2;
 type ElementPredicate = (data: Uint8Array, offset: number) => boolean;
 
 export function getElementType(data: Uint8Array, offset: number): number {
-  return readUint8(data, offset + 1);
+  return data[offset + 1] as number;
 }
 
 export function getValueLength(data: Uint8Array, offset: number): number {
-  return readUint8(data, offset) - 1;
+  return (data[offset] as number) - 1;
 }
 
 /** Returns the offset after the element, which exceeds `data.length` if it is truncated. */
 export function getElementEnd(data: Uint8Array, offset: number): number {
-  return offset + 1 + readUint8(data, offset);
+  return offset + 1 + (data[offset] as number);
 }
 
 /** False at the end of `data`, at a truncated element, and at a zero length, which starts padding. */

@@ -10,9 +10,18 @@ import { getElementType, getValueLength, VALUE_OFFSET } from './elements';
 import type { AltBeaconFrame, IBeaconFrame } from './Frame';
 
 const IBEACON_TYPE_CODE = (IBEACON_SUBTYPE << 8) | IBEACON_BODY_LENGTH;
+/** The bytes between an iBeacon element's length byte and its UUID. */
+const IBEACON_PREFIX = [
+  MANUFACTURER_DATA_TYPE,
+  APPLE_COMPANY_ID & 0xff,
+  APPLE_COMPANY_ID >> 8,
+  IBEACON_SUBTYPE,
+  IBEACON_BODY_LENGTH,
+];
 const ALTBEACON_TYPE_CODE = 0xbeac;
-const PREFIX_LENGTH = 4;
-const IBEACON_VALUE_LENGTH = PREFIX_LENGTH + IBEACON_BODY_LENGTH;
+/** The company id and the type code. */
+const HEADER_LENGTH = 4;
+const IBEACON_VALUE_LENGTH = HEADER_LENGTH + IBEACON_BODY_LENGTH;
 const ALTBEACON_VALUE_LENGTH = IBEACON_VALUE_LENGTH + 1;
 
 // Relative to the element's length byte.
@@ -26,7 +35,7 @@ const RESERVED_OFFSET = 27;
 function hasTypeCode(data: Uint8Array, offset: number, typeCode: number): boolean {
   return (
     getElementType(data, offset) === MANUFACTURER_DATA_TYPE &&
-    getValueLength(data, offset) >= PREFIX_LENGTH &&
+    getValueLength(data, offset) >= HEADER_LENGTH &&
     readUint16BE(data, offset + TYPE_CODE_OFFSET) === typeCode
   );
 }
@@ -43,15 +52,17 @@ export function hasIBeaconLayout(data: Uint8Array, offset: number): boolean {
   );
 }
 
-/** Ignores the length, so it also matches an iBeacon that lacks fields. */
+/** Also matches an iBeacon that lacks fields. */
 export function hasIBeaconPrefix(data: Uint8Array, offset: number): boolean {
-  return (
-    hasTypeCode(data, offset, IBEACON_TYPE_CODE) && readCompanyId(data, offset) === APPLE_COMPANY_ID
-  );
+  for (let index = 0; index < IBEACON_PREFIX.length; index++) {
+    if (data[offset + 1 + index] !== IBEACON_PREFIX[index]) return false;
+  }
+  return true;
 }
 
 export function isIBeaconElement(data: Uint8Array, offset: number): boolean {
-  return hasIBeaconLayout(data, offset) && readCompanyId(data, offset) === APPLE_COMPANY_ID;
+  // The length byte also counts the type byte.
+  return (data[offset] as number) > IBEACON_VALUE_LENGTH && hasIBeaconPrefix(data, offset);
 }
 
 export function isAltBeaconElement(data: Uint8Array, offset: number): boolean {

@@ -5,6 +5,8 @@ import { RECORDING_COLUMNS, REQUIRED_COLUMNS, type RecordedSighting } from './re
 import { RowError, RowParser } from './RowParser';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** From a quotation mark at the start of a cell to the closing one, or to the end of the text. */
+const QUOTED_CELL = /"(?<![^,;\t|\n\uFEFF]")[^"]*(?:""[^"]*)*"?/g;
 /** Rows that may precede the header, such as a title or Excel's "sep=;". */
 const MAX_PREAMBLE_ROW_COUNT = 20;
 /** A row with this many of the required names is taken for the header. */
@@ -30,16 +32,11 @@ function normalizeColumnName(name: string): string {
     .replace(/^measured[\s-]?power$/, 'measured_power');
 }
 
-/** Returns the index after the last line end that is outside quotation marks, or 0. */
-function findLastRowEnd(text: string): number {
-  let rowEnd = 0;
-  let segmentStart = 0;
-  text.split('"').forEach((segment, segmentIndex) => {
-    const lineEnd = segmentIndex % 2 === 0 ? segment.lastIndexOf('\n') : -1;
-    if (lineEnd >= 0) rowEnd = segmentStart + lineEnd + 1;
-    segmentStart += segment.length + 1;
-  });
-  return rowEnd;
+/** Makes each row one line that ends in LF. A final CR stays, because its LF may follow. */
+function normalizeLineEnds(text: string): string {
+  return text
+    .replace(/\r\n|\r(?!$)/g, '\n')
+    .replace(QUOTED_CELL, (cell) => cell.replaceAll('\n', ' '));
 }
 
 /**
@@ -54,9 +51,8 @@ export class RecordingReader {
 
   /** Returns the rows that `chunk` completes. */
   readChunk(chunk: string): RecordedSighting[] {
-    // A final CR stays pending, because the next chunk may start with its LF.
-    const text = (this.pendingText + chunk).replace(/\r\n|\r(?!$)/g, '\n');
-    const rowEnd = findLastRowEnd(text);
+    const text = normalizeLineEnds(this.pendingText + chunk);
+    const rowEnd = text.lastIndexOf('\n') + 1;
     this.pendingText = text.slice(rowEnd);
     const rows = this.readRows(text.slice(0, rowEnd));
     if (this.pendingText.length > MAX_ROW_LENGTH) {

@@ -1,5 +1,3 @@
-import { readUint8 } from '../frames/bytes';
-
 interface Entry<Value> {
   readonly bytes: Uint8Array;
   readonly value: Value;
@@ -11,7 +9,7 @@ const FNV_PRIME = 0x01000193;
 function hashRange(data: Uint8Array, offset: number, length: number): number {
   let hash = length;
   for (let index = offset; index < offset + length; index++) {
-    hash = Math.imul(hash ^ readUint8(data, index), FNV_PRIME);
+    hash = Math.imul(hash ^ (data[index] as number), FNV_PRIME);
   }
   return hash >>> 2;
 }

@@ -23,6 +23,8 @@ const PUBLISH_INTERVAL_MS = 250;
 const CROWDED_PUBLISH_INTERVAL_MS = 500;
 /** Above this count a change waits for the next regular publication. */
 const CROWDED_BEACON_COUNT = 50;
+/** Rows are then at most 2 s old. */
+const MAX_DEFERRED_PUBLISH_COUNT = 3;
 /** Per interval. Two transmitters with one identity and two powers would trigger one per packet. */
 const MAX_IMMEDIATE_PUBLISH_COUNT = 10;
 
@@ -83,9 +85,13 @@ export class ScanSession {
   private readonly otherTraffic = new OtherTraffic();
   private readonly targetUuidSet: ReadonlySet<string>;
   private readonly otherUuids = new Set<string>();
+  /** From the scan's clock to the wall clock. Refreshed by `publish`, to save a call per packet. */
+  private epochOffsetMs: number;
   private packetCount = 0;
   private readonly pendingEvents: BeaconEvent[] = [];
   private immediatePublishCount = 0;
+  private isDeferralRequested = false;
+  private deferredPublishCount = 0;
   private cancelTimer: CancelTimer | null = null;
 
   /** A new session collects packets at once, and starts to publish on `resume`. */
@@ -95,6 +101,7 @@ export class ScanSession {
     this.targetUuids = targetUuids;
     this.targetUuidSet = new Set(targetUuids);
     this.startedAt = clock.getEpochMs();
+    this.epochOffsetMs = this.startedAt;
     this.scanClock = new PausableClock(clock);
     this.tracker = new BeaconTracker(settings.value, (type, beacon) => {
       this.pendingEvents.push({
@@ -124,8 +131,8 @@ export class ScanSession {
     this.packetCount++;
     const sighting = this.decoder.decodePacket(packet);
     if (sighting) return this.addSighting(sighting);
-    const epochMs = this.dependencies.clock.getEpochMs();
-    this.otherTraffic.addPacket(packet, this.scanClock.getElapsedMs(), epochMs);
+    const nowMs = this.scanClock.getElapsedMs();
+    this.otherTraffic.addPacket(packet, nowMs, this.epochOffsetMs + nowMs);
   }
 
   addRangedBeacon(beacon: RangedBeacon): void {
@@ -148,6 +155,14 @@ export class ScanSession {
   stop(): void {
     this.pause();
     this.stoppedAt = this.dependencies.clock.getEpochMs();
+  }
+
+  /**
+   * Asks a crowded session to skip its next publication. For a list that is scrolling: its rows read
+   * current values as they enter the view, and rendering all of them again would drop frames.
+   */
+  deferPublication(): void {
+    this.isDeferralRequested = this.isCrowded();
   }
 
   getReading(identity: BeaconIdentity): BeaconReading | undefined {
@@ -177,14 +192,13 @@ export class ScanSession {
   }
 
   private addSighting(sighting: Sighting): void {
-    const { clock, onSighting } = this.dependencies;
     if (this.targetUuidSet.size > 0 && !this.targetUuidSet.has(sighting.uuid)) {
       if (this.otherUuids.size < MAX_BEACON_COUNT) this.otherUuids.add(sighting.uuid);
       return;
     }
     const nowMs = this.scanClock.getElapsedMs();
-    const isUrgent = this.tracker.addSighting(sighting, nowMs, clock.getEpochMs());
-    onSighting(sighting);
+    const isUrgent = this.tracker.addSighting(sighting, nowMs, this.epochOffsetMs + nowMs);
+    this.dependencies.onSighting(sighting);
     if (isUrgent && this.canPublishImmediately()) {
       this.immediatePublishCount++;
       this.publish();
@@ -207,14 +221,19 @@ export class ScanSession {
       () => this.publishRegularly(),
       intervalMs,
     );
+    const isDeferred =
+      this.isDeferralRequested && this.deferredPublishCount < MAX_DEFERRED_PUBLISH_COUNT;
+    this.deferredPublishCount = isDeferred ? this.deferredPublishCount + 1 : 0;
+    this.isDeferralRequested = false;
     this.immediatePublishCount = 0;
-    this.publish();
+    if (!isDeferred) this.publish();
   }
 
   private publish(): void {
     const { tracker, otherTraffic } = this;
     const settings = this.dependencies.settings.value;
     const nowMs = this.scanClock.getElapsedMs();
+    this.epochOffsetMs = this.dependencies.clock.getEpochMs() - nowMs;
     tracker.settings = settings;
     tracker.advanceTo(nowMs);
     otherTraffic.advanceTo(nowMs, settings.staleSeconds);

@@ -82,6 +82,7 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
         getKey={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
+        onScroll={() => session?.deferPublication()}
         header={
           <>
             <Panel>
