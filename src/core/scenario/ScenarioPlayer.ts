@@ -174,16 +174,17 @@ export class ScenarioPlayer {
   /** Follows requests that other callers make of the broadcaster. */
   private endIfOverridden(): void {
     const { requested } = this.dependencies.broadcaster;
-    if (!requested) {
-      const expectsBeacon =
-        this.scheduler?.isAwaitingRadio === false && this.playback?.current.step.beacon;
-      if (expectsBeacon) void this.end('stopped');
-    } else if (requested.source.kind !== 'scenario') {
+    if (requested && requested.source.kind !== 'scenario') {
       void this.end('replaced');
-    } else if (!this.scheduler) {
-      // The radio failed to stop, so "paused" would hide a beacon that is still on the air.
-      this.clearPlayback();
+      return;
     }
+    if (!this.playback || this.scheduler?.isAwaitingRadio) return;
+
+    const expectsBeacon =
+      this.scheduler !== null && this.playback.current.step.beacon !== undefined;
+    if (expectsBeacon && !requested) void this.end('stopped');
+    // The radio failed to stop, so a pause or a silence would hide a beacon that is on the air.
+    if (!expectsBeacon && requested) this.clearPlayback();
   }
 
   private reportStep({ scenario, timeline }: Playback, scheduled: ScheduledStep): void {
