@@ -1,5 +1,6 @@
 // The dev entry. By its address, a window is the real app on a lab device, a watch or the lab page.
 import '@expo/metro-runtime';
+import './scrollbars.css';
 
 import { registerRootComponent } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

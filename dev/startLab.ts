@@ -4,7 +4,7 @@ import { reaction } from 'mobx';
 import { describeError } from '../src/core/common/errors';
 import { getLabPort } from './server/getLabPort';
 import { startLabServer } from './server/startLabServer';
-import { startMetro, waitForMetro } from './server/startMetro';
+import { prebuildBundle, startMetro, waitForMetro } from './server/startMetro';
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -16,6 +16,7 @@ async function startLab(): Promise<void> {
   // A signal's default action would skip the "exit" listener that stops Metro.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(0));
 
+  console.log('Bundling the app. The first run takes about a minute.');
   const metro = await startMetro();
   metro.process.once('exit', () => exitWithError('The bundler stopped, so the lab stops too.'));
   await waitForMetro(metro);
@@ -31,9 +32,8 @@ async function startLab(): Promise<void> {
     () => lab.inbox[0],
     (mail) => mail && console.log(`Sign-in code for ${mail.to}: ${mail.code}`),
   );
-  console.log(
-    `\nThe lab is at ${url}\nThe first visit bundles the app, which can take a minute.\n`,
-  );
+  await prebuildBundle(metro);
+  console.log(`\nThe lab is at ${url}\n`);
 }
 
 startLab().catch((error: NodeJS.ErrnoException) => {

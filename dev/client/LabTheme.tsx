@@ -9,7 +9,8 @@ import { PaletteContext } from '../../src/ui/theme/useColors';
 /** What the controls of src/ui need. Unlike `ThemeProvider`, it leaves the document to the app. */
 export function LabTheme({ children }: { readonly children: ReactNode }): ReactNode {
   const colors = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-  useFonts(FONT_SOURCES);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  if (!areFontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider style={{ backgroundColor: colors.background }}>
       <PaletteContext value={colors}>{children}</PaletteContext>

@@ -4,7 +4,7 @@ import walkInAndLeave from '../../examples/walk-in-and-leave.json';
 import type { AppServices } from '../../src/core/createAppServices';
 import { parseScenarioFile } from '../../src/core/scenario/scenarioFile';
 import type { DemoRole } from '../protocol';
-import { DEMO_GROUPS, LOBBY_UUID } from './demoGroups';
+import { DEMO_GROUPS, LOBBY_UUID, MUSEUM_UUID } from './demoGroups';
 
 /** Adds only what is missing, so that a second run duplicates nothing and keeps the user's edits. */
 async function addDemoData({ library, libraryEditor, scenarioStore }: AppServices): Promise<void> {
@@ -25,7 +25,7 @@ export async function runDemo(services: AppServices, role: DemoRole): Promise<vo
   await addDemoData(services);
   if (role === 'scanner') {
     router.navigate('/scan');
-    return scanner.startScan([LOBBY_UUID]);
+    return scanner.startScan([LOBBY_UUID, MUSEUM_UUID]);
   }
   const lobby = library.groups.find(
     ({ id, proximityUuid }) => proximityUuid === LOBBY_UUID && library.getBeaconCount(id) > 0,

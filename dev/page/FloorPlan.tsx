@@ -70,7 +70,12 @@ export const FloorPlan = observer(function FloorPlan(): ReactNode {
         />
         {selected &&
           stations.map((station) => (
-            <StationLabel key={station.name} station={station} selected={selected} />
+            <StationLabel
+              key={station.name}
+              station={station}
+              stations={stations}
+              selected={selected}
+            />
           ))}
         {selected &&
           stations.map((station) => (

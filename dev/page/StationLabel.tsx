@@ -10,23 +10,30 @@ const WALL_MARGIN_M = 0.9;
 
 interface Props {
   readonly station: FloorStation;
+  readonly stations: readonly FloorStation[];
   readonly selected: FloorStation;
 }
 
-/** A label faces away from the selected station, whose own label is below it. */
-function isLabelAbove({ station, selected }: Props): boolean {
-  const { y } = station.position;
-  if (y < WALL_MARGIN_M) return false;
-  if (y > FLOOR_HEIGHT_M - WALL_MARGIN_M) return true;
-  return station !== selected && y <= selected.position.y;
+/** A label faces away from the nearest other station, so that close labels do not overlap. */
+function isLabelAbove(
+  { name, position }: FloorStation,
+  stations: readonly FloorStation[],
+): boolean {
+  if (position.y < WALL_MARGIN_M) return false;
+  if (position.y > FLOOR_HEIGHT_M - WALL_MARGIN_M) return true;
+  const [nearest = position] = stations
+    .filter((other) => other.name !== name)
+    .map((other) => other.position)
+    .sort((left, right) => getDistanceM(left, position) - getDistanceM(right, position));
+  return position.y === nearest.y ? position.x > nearest.x : position.y < nearest.y;
 }
 
 /** What a station transmits, and its distance from the selected one. */
-export function StationLabel({ station, selected }: Props): ReactNode {
+export function StationLabel({ station, stations, selected }: Props): ReactNode {
   const colors = useColors();
   const { position, signalLabel } = station;
   const leftPercent = (100 * position.x) / FLOOR_WIDTH_M;
-  const offsetY = isLabelAbove({ station, selected })
+  const offsetY = isLabelAbove(station, stations)
     ? `calc(-100% - ${MARKER_CLEARANCE}px)`
     : `${MARKER_CLEARANCE}px`;
   const style: CSSProperties = {

@@ -8,6 +8,7 @@ import { CONTROL_PATH, RADIO_PATH } from '../protocol';
 import { serveControl } from './serveControl';
 
 const HTTP_FORBIDDEN = 403;
+const CONSOLE_MESSAGE_PREFIX = '{"type":"log"';
 
 function serveDeviceRadio(lab: Lab, socket: WebSocket, deviceName: string): void {
   const device = lab.devices.find(({ name }) => name === deviceName);
@@ -23,7 +24,7 @@ function serveTerminalRadio(lab: Lab, socket: WebSocket): void {
   socket.on('close', () => lab.removeStation(device.name));
 }
 
-/** Carries fast refresh and log messages between a page and Metro. */
+/** Carries fast refresh messages between a page and Metro. */
 function relaySocket(client: WebSocket, upstreamUrl: string): void {
   const upstream = new WebSocket(upstreamUrl);
   client.pause();
@@ -31,7 +32,10 @@ function relaySocket(client: WebSocket, upstreamUrl: string): void {
   upstream.on('message', (data, binary) => client.send(data, { binary }));
   upstream.on('error', () => client.terminate());
   upstream.on('close', () => client.close());
-  client.on('message', (data, binary) => upstream.send(data, { binary }));
+  client.on('message', (data, binary) => {
+    // The consoles of all devices would otherwise be interleaved in the terminal.
+    if (!String(data).startsWith(CONSOLE_MESSAGE_PREFIX)) upstream.send(data, { binary });
+  });
   client.on('close', () => upstream.terminate());
 }
 
