@@ -36,7 +36,7 @@ export const SavedBeaconDialog = observer(function SavedBeaconDialog({
       <View style={styles.search}>
         <TextField
           label="Search"
-          placeholder="Label, major/minor or group"
+
           value={query}
           onChangeText={setQuery}
         />

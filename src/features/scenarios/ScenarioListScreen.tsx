@@ -11,7 +11,17 @@ import { useState, type ReactNode } from 'react';
 
 import { describeScenario } from '../../core/scenario/describe';
 import type { StoredScenario } from '../../core/scenario/ScenarioStore';
-import { Badge, Button, EmptyState, IconButton, ListRow, Row, Screen, VirtualList } from '../../ui';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Screen,
+  Toolbar,
+  VirtualList,
+} from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
@@ -67,21 +77,23 @@ export const ScenarioListScreen = observer(function ScenarioListScreen(): ReactN
         />
       }
       footer={
-        <>
-          <Button
-            label="From a group"
-            icon={Layers}
-            grow
-            onPress={() => setIsTemplateDialogOpen(true)}
-          />
-          <Button
-            label="New scenario"
-            icon={Plus}
-            variant="primary"
-            grow
-            onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
-          />
-        </>
+        <Column fill>
+          <Toolbar>
+            <Button
+              label="From a group"
+              icon={Layers}
+              grow
+              onPress={() => setIsTemplateDialogOpen(true)}
+            />
+            <Button
+              label="New scenario"
+              icon={Plus}
+              variant="primary"
+              grow
+              onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
+            />
+          </Toolbar>
+        </Column>
       }
     >
       <VirtualList

@@ -17,13 +17,17 @@ import { createFileName } from '../../core/system/createFileName';
 import {
   Banner,
   Button,
+  Column,
   EmptyState,
   IconButton,
   navigateBack,
   Row,
   Screen,
   SectionLabel,
+  Text,
+  Toolbar,
   useConfirm,
+  useIsCompact,
   VirtualList,
 } from '../../ui';
 import { CopyLinkButton } from '../links/CopyLinkButton';
@@ -97,6 +101,7 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
   const { scenarioId } = useLocalSearchParams<{ scenarioId: string }>();
   const { scenarioPlayer, scenarioStore } = useServices();
   const runCommand = useCommand();
+  const isCompact = useIsCompact();
   const [expandedStepKey, setExpandedStepKey] = useState<number | null>(null);
   const scenario = scenarioStore.getScenario(scenarioId);
   const listRef = useFollowMovedStep(scenario?.steps ?? [], expandedStepKey);
@@ -108,29 +113,32 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
   const isFull = scenario.steps.length >= MAX_STEP_COUNT;
   return (
     <Screen
-      title={scenario.name}
+      // At a large text size a long name would fill the fixed header, so it scrolls with the list.
+      title={isCompact ? 'Scenario' : scenario.name}
       backHref={SCENARIOS_HREF}
       scroll={false}
       actions={<HeaderActions scenario={scenario} />}
       footer={
-        <>
-          <Button
-            label="Add step"
-            icon={Plus}
-            variant={hasSteps ? 'secondary' : 'primary'}
-            grow
-            disabled={isFull}
-            onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
-          />
-          <Button
-            label={playback ? 'Restart' : 'Play'}
-            icon={playback ? RotateCcw : Play}
-            variant={playback ? 'secondary' : 'primary'}
-            grow
-            disabled={!hasSteps}
-            onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
-          />
-        </>
+        <Column fill>
+          <Toolbar>
+            <Button
+              label="Add step"
+              icon={Plus}
+              variant={hasSteps ? 'secondary' : 'primary'}
+              grow
+              disabled={isFull}
+              onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
+            />
+            <Button
+              label={playback ? 'Restart' : 'Play'}
+              icon={playback ? RotateCcw : Play}
+              variant={playback ? 'secondary' : 'primary'}
+              grow
+              disabled={!hasSteps}
+              onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
+            />
+          </Toolbar>
+        </Column>
       }
     >
       <VirtualList
@@ -138,16 +146,23 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
         items={scenario.steps}
         getKey={(step) => String(step.key)}
         header={
-          hasSteps && (
-            <>
-              <PlayerDisplay scenario={scenario} playback={playback} />
-              {playback && playback.scenario !== scenario && (
-                <Banner tone="neutral" title="Restart to play your changes" />
-              )}
-              <ScenarioActions scenario={scenario} />
-              <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
-            </>
-          )
+          <>
+            {isCompact && (
+              <Text variant="heading" headingLevel={2}>
+                {scenario.name}
+              </Text>
+            )}
+            {hasSteps && (
+              <>
+                <PlayerDisplay scenario={scenario} playback={playback} />
+                {playback && playback.scenario !== scenario && (
+                  <Banner tone="neutral" title="Restart to play your changes" />
+                )}
+                <ScenarioActions scenario={scenario} />
+                <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
+              </>
+            )}
+          </>
         }
         empty={
           <EmptyState
