@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { identifierSchema, measuredPowerSchema, uuidSchema } from '../../src/core/beacon/fields';
-import type { Radio, ScanListener } from '../../src/core/radio/Radio';
-import type {
-  RadioEvents,
-  RadioRequests,
-  SerializedPacket,
-} from '../../src/platform/desktop/radioProtocol';
+import type { Packet, Radio, ScanListener } from '../../src/core/radio/Radio';
+import { encodePacketBatch } from '../../src/platform/desktop/packetBatch';
+import type { RadioEvents, RadioRequests } from '../../src/platform/desktop/radioProtocol';
 import {
   createSocketRpc,
   serializeError,
@@ -52,11 +49,13 @@ export function serveRadio(radio: Radio, socket: RpcSocket): void {
 
   function createScanListener(scanId: number): ScanListener {
     // The packets of one event loop iteration share a message.
-    const batch: SerializedPacket[] = [];
+    const pendingPackets: Packet[] = [];
+    const sendPackets = (): void =>
+      sendEvent('onPackets', scanId, encodePacketBatch(pendingPackets.splice(0)));
     return {
-      onPacket: ({ data, rssi, address }) => {
-        if (batch.length === 0) setImmediate(() => sendEvent('onPackets', scanId, batch.splice(0)));
-        batch.push([Buffer.from(data).toString('hex'), rssi, address]);
+      onPacket: (packet) => {
+        if (pendingPackets.length === 0) setImmediate(sendPackets);
+        pendingPackets.push(packet);
       },
       onRangedBeacon: (beacon) => sendEvent('onRangedBeacon', scanId, beacon),
       onError: (error) => sendEvent('onScanError', scanId, serializeError(error)),

@@ -1,5 +1,3 @@
-import { hex } from '@scure/base';
-
 import type { IBeacon } from '../../core/beacon/identity';
 import type { CancelTimer, Clock } from '../../core/common/Clock';
 import { Emitter } from '../../core/common/Emitter';
@@ -13,6 +11,7 @@ import {
   type RadioStatus,
   type ScanListener,
 } from '../../core/radio/Radio';
+import { decodePacketBatch } from './packetBatch';
 import type { RadioEvents, RadioRequests } from './radioProtocol';
 import { createSocketRpc, deserializeError, type RpcSocket } from './socketRpc';
 
@@ -127,10 +126,8 @@ export class RemoteRadio implements Radio {
     return {
       onStatusChange: (status) => this.statusChanges.emit(status),
       onAdvertisingLost: (error) => this.advertisingLosses.emit(deserializeError(error)),
-      onPackets: (scanId, packets) => {
-        for (const [hexData, rssi, address] of packets) {
-          getListener(scanId)?.onPacket({ data: hex.decode(hexData), rssi, address });
-        }
+      onPackets: (scanId, batch) => {
+        for (const packet of decodePacketBatch(batch)) getListener(scanId)?.onPacket(packet);
       },
       onRangedBeacon: (scanId, beacon) => getListener(scanId)?.onRangedBeacon(beacon),
       onScanError: (scanId, error) => getListener(scanId)?.onError(deserializeError(error)),

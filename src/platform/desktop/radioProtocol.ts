@@ -1,7 +1,6 @@
 import type { Radio, RadioStatus, RangedBeacon } from '../../core/radio/Radio';
+import type { PacketBatch } from './packetBatch';
 import type { SerializedError } from './socketRpc';
-
-export type SerializedPacket = readonly [hexData: string, rssi: number, address: string | null];
 
 /** The functions of the side that owns the radio. */
 export interface RadioRequests extends Pick<
@@ -16,7 +15,7 @@ export interface RadioRequests extends Pick<
 export interface RadioEvents {
   onStatusChange(status: RadioStatus): void;
   onAdvertisingLost(error: SerializedError): void;
-  onPackets(scanId: number, packets: readonly SerializedPacket[]): void;
+  onPackets(scanId: number, batch: PacketBatch): void;
   onRangedBeacon(scanId: number, beacon: RangedBeacon): void;
   onScanError(scanId: number, error: SerializedError): void;
 }
