@@ -3,16 +3,10 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { LOBBY_UUID } from '../support/testPlatform';
+import { describeAndroidMonitor } from './kotlin/describeAndroidMonitor';
 import { listSourceFiles } from './support/sourceFiles';
 import { createBuildDirectory, runTool } from './support/toolchain';
-import {
-  createDriver,
-  describeTracker,
-  ENTER_LOBBY,
-  EXIT_LOBBY,
-  SET_LOBBY_REGION,
-  type RunDriver,
-} from './support/trackerDriver';
+import { createDriver, describeTracker, type RunDriver } from './support/trackerDriver';
 
 /** React Native 0.86 builds with Kotlin 2.1. */
 const COMPILER_OPTIONS = ['-language-version', '2.1', '-api-version', '2.1', '-Werror'];
@@ -26,7 +20,7 @@ beforeAll(async () => {
   const jar = join(buildDirectory, 'driver.jar');
   const files = [
     ...listSourceFiles('modules/beacon/android/*/core/*.kt'),
-    'test/native/kotlin/Driver.kt',
+    ...listSourceFiles('test/native/kotlin/*.kt'),
   ];
   await runTool('kotlinc', [...COMPILER_OPTIONS, ...files, '-include-runtime', '-d', jar]);
   runDriver = createDriver('java', [
@@ -39,23 +33,7 @@ beforeAll(async () => {
 });
 
 describeTracker('android', (commands) => runDriver(commands));
-
-describe('getNextExpiryDelayMs', () => {
-  it.each([
-    ['the rest of the exit delay while inside', ['wait 20'], 40_000],
-    ['null while every region is outside', EXIT_LOBBY, null],
-    ['null while Bluetooth is off', ['setBluetooth false'], null],
-  ])('returns %s', async (_name, commands, expectedDelayMs) => {
-    const [observation] = await runDriver([
-      SET_LOBBY_REGION,
-      ...ENTER_LOBBY,
-      ...commands,
-      'expect',
-    ]);
-
-    expect(observation.nextExpiryDelayMs).toBe(expectedDelayMs);
-  });
-});
+describeAndroidMonitor((commands) => runDriver(commands));
 
 describe('parseSighting', () => {
   it.each([

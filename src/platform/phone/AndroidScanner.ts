@@ -8,7 +8,7 @@ import type { AppLifecycle } from '../../core/system/AppLifecycle';
 import { RESTART_BLUETOOTH } from './nativeErrors';
 
 const LOW_LATENCY: ScanMode.LowLatency = 2;
-/** Android ignores an app's sixth scan start in 30 s. `BackgroundScan.kt` uses up to two. */
+/** Android ignores an app's sixth scan start in 30 s. `RegionMonitor.kt` uses up to two. */
 const MAX_STARTS_PER_WINDOW = 3;
 const START_WINDOW_MS = 31_000;
 /** Android demotes a long scan to opportunistic, on some builds after 5 minutes. */

@@ -4,19 +4,33 @@ package expo.modules.beacon.core
 import java.util.HexFormat
 
 private class Driver {
-    private var nowMs = 0L
+    private val device = FakeDevice()
     private val notifications = mutableListOf<String>()
-    private var tracker = createTracker("", "", wasScanning = true)
+    private var changeCount = 0
+    private var checkCount = 0
+    private var monitor = createMonitor()
+
+    /** The beacons that a running scan receives once a second. */
+    private var liveBeacons = emptyList<Sighting>()
 
     fun runCommand(command: String, arguments: List<String>) {
         when (command) {
-            "setRegions" -> tracker.replaceRegions(arguments.map(::parseSpec))
+            "setRegions" -> monitor.replaceRegions(arguments.map(::parseSpec))
             "report" -> Unit
-            "fail" -> tracker.reportFailure(arguments[0])
-            "hear" -> tracker.recordSightings(arguments.map(::parseBeacon))
-            "wait" -> advanceTime(arguments[0].toInt())
+            "fail" -> monitor.handleScanFailure(arguments[0])
+            "hear" -> deliverBatch(arguments.map(::parseBeacon))
+            "receive" -> monitor.addSightings(arguments.map(::parseBeacon))
+            "setLiveBeacons" -> liveBeacons = arguments.map(::parseBeacon)
+            "wait" -> advanceTime(arguments[0].toInt(), runsChecks = true)
+            "doze" -> advanceTime(arguments[0].toInt(), runsChecks = false)
             "setBluetooth" -> setBluetooth(arguments[0].toBoolean())
-            "restart" -> restartTracker()
+            "setBluetoothUnnoticed" -> device.setBluetooth(arguments[0].toBoolean())
+            "setStartFailure" -> device.startFailure = arguments.firstOrNull()
+            "restart" -> monitor = createMonitor()
+            "forceStop" -> device.forceStop()
+            "reboot" -> device.reboot()
+            "openApp" -> monitor.updateScan()
+            "receiveBootBroadcast" -> monitor.restartScan()
             "acknowledge" -> acknowledgeEvents(arguments[0].toInt())
             "expect" -> printObservation()
             "parseRecord" -> printSighting(arguments[0])
@@ -25,31 +39,40 @@ private class Driver {
         }
     }
 
-    private fun createTracker(regions: String, events: String, wasScanning: Boolean): RegionTracker {
-        val clock = TrackerClock({ nowMs }, { nowMs })
-        return RegionTracker(deserializeRegions(regions), deserializeEvents(events), wasScanning, clock) {
-            notifications.add(it.message)
-        }
+    private fun createMonitor(): RegionMonitor = RegionMonitor(
+        scan = device,
+        scheduler = device,
+        store = device,
+        clock = device.clock,
+        onNotification = { notifications.add(it.message) },
+        onChange = { changeCount++ },
+    )
+
+    private fun deliverBatch(sightings: List<Sighting>) {
+        monitor.addSightings(sightings)
+        monitor.checkRegions()
     }
 
-    private fun advanceTime(secondCount: Int) {
+    private fun advanceTime(secondCount: Int, runsChecks: Boolean) {
         repeat(secondCount) {
-            nowMs += 1000
-            tracker.expireSilentRegions()
+            device.nowMs += 1000
+            if (runsChecks && device.takeDueCheck()) {
+                checkCount++
+                monitor.checkRegions()
+            }
+            for (beacon in liveBeacons) {
+                if (beacon.uuid in device.scannedUuids) monitor.addSightings(listOf(beacon))
+            }
         }
     }
 
     private fun setBluetooth(isOn: Boolean) {
-        if (isOn) tracker.reportScanStarted() else tracker.reportScanStopped()
-    }
-
-    private fun restartTracker() {
-        val regions = serializeRegions(tracker.regions)
-        tracker = createTracker(regions, serializeEvents(tracker.events), tracker.isScanning)
+        device.setBluetooth(isOn)
+        monitor.restartScan()
     }
 
     private fun acknowledgeEvents(count: Int) {
-        tracker.acknowledgeEvents(tracker.events.take(count).map { it.id }.toSet())
+        monitor.acknowledgeEvents(monitor.events.take(count).map { it.id }.toSet())
     }
 
     private fun parseSpec(text: String): RegionSpec {
@@ -64,8 +87,8 @@ private class Driver {
     }
 
     private fun printObservation() {
-        val states = tracker.regions.associate { it.spec.id to it.state.value }
-        val events = tracker.events.map {
+        val states = monitor.regions.associate { it.spec.id to it.state.value }
+        val events = monitor.events.map {
             mapOf(
                 "type" to it.type.value,
                 "regionId" to it.regionId,
@@ -78,7 +101,11 @@ private class Driver {
             "states" to states,
             "events" to events,
             "notifications" to notifications,
-            "nextExpiryDelayMs" to tracker.getNextExpiryDelayMs(),
+            "scannedUuids" to device.scannedUuids.toList(),
+            "startSeconds" to device.startTimesMs.map { it / 1000 },
+            "saveCount" to device.saveCount,
+            "checkCount" to checkCount,
+            "changeCount" to changeCount,
         )
         println(toJson(observation))
     }
