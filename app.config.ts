@@ -5,6 +5,7 @@ const DISPLAY_COLOR = '#07130E';
 
 /** Requested by Expo's template or by a library, for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',

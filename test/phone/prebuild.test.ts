@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -59,6 +59,24 @@ describe('the Android project', () => {
     expect(manifest.$['xmlns:tools']).toBe('http://schemas.android.com/tools');
   });
 
+  it('tells the manifest merger to remove the duplicate location permissions', () => {
+    expect(manifest['uses-permission-sdk-23'].map(({ $ }) => $)).toEqual([
+      { 'android:name': 'android.permission.ACCESS_COARSE_LOCATION', 'tools:node': 'remove' },
+      { 'android:name': 'android.permission.ACCESS_FINE_LOCATION', 'tools:node': 'remove' },
+    ]);
+  });
+
+  it('inherits no permission but the network state from Expo modules', async () => {
+    const { modules } = await project.runAutolinking('resolve', 'android');
+    const inheritedNames = modules
+      .flatMap(({ projects }) => projects ?? [])
+      .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
+      .filter((path) => existsSync(path))
+      .flatMap((path) => findAll(readFileSync(path, 'utf8'), /android\.permission\.(\w+)/g))
+      .filter((name) => !findElement(manifest['uses-permission'], name));
+    expect(inheritedNames).toEqual(['ACCESS_NETWORK_STATE']);
+  });
+
   it('declares every receiver and activity of the Kotlin module', () => {
     const classNames = findAll(
       readNativeSource('.kt'),
@@ -96,6 +114,13 @@ describe('the Android project', () => {
 
   it('requires Android 8', () => {
     expect(project.readFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  it('raises the metaspace limit of Gradle', () => {
+    const properties = project.readFile('android/gradle.properties');
+    expect(findAll(properties, /^org\.gradle\.jvmargs=.*MaxMetaspaceSize=(\w+)/gm)).toEqual([
+      '1536m',
+    ]);
   });
 
   it('links the beacon module and not the watch link', async () => {
