@@ -8,7 +8,7 @@ const SYSTEM_START_LIMIT = 5;
 const SYSTEM_START_WINDOW_MS = 30_000;
 const SYSTEM_DEMOTION_MS = 5 * 60_000;
 
-class ScriptedAndroidModule extends ScriptedModule {
+export class ScriptedAndroidModule extends ScriptedModule {
   hasAdvertiser = true;
 
   isForeground() {
@@ -21,7 +21,7 @@ class ScriptedAndroidModule extends ScriptedModule {
 }
 
 /** react-native-ble-plx on a system that silently ignores excess starts and demotes long scans. */
-class ScriptedBleManager {
+export class ScriptedBleManager {
   currentState = 'PoweredOn';
   scan = null;
   stateListener = null;
