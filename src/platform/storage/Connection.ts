@@ -1,43 +1,44 @@
 import type { Database } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
+
+import { UserError } from '../../core/common/errors';
+import { SerialQueue } from '../../core/common/SerialQueue';
 
 export interface Connection {
   readonly database: Database;
-  /** Resolves when every completed batch is on disk. */
-  persist(): Promise<void>;
+  /** Applies all operations or none, and resolves when they are on disk. */
+  commit(operations: BatchOperation[]): Promise<void>;
+  /** True once a failed commit has left changes in memory that the next commit would persist. */
+  isBroken(): boolean;
 }
 
-/** Opens a connection on demand, and replaces it after a failure. */
+export function createNewerVersionError(): UserError {
+  return new UserError('Your data was saved by a newer version of the app', {
+    detail: 'Update the app to open it. Nothing was changed.',
+  });
+}
+
+/** Opens a connection on demand, and runs tasks on it one at a time. */
 export class ConnectionManager {
   private readonly openConnection: () => Promise<Connection>;
+  private readonly queue = new SerialQueue();
   private connection: Promise<Connection> | null = null;
 
   constructor(openConnection: () => Promise<Connection>) {
     this.openConnection = openConnection;
   }
 
-  runRead<Result>(read: (database: Database) => Promise<Result>): Promise<Result> {
-    return this.runOnConnection(({ database }) => read(database));
+  runTask<Result>(task: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.queue.run(async () => task(await this.getConnection()));
   }
 
-  runWrite(write: (database: Database) => Promise<void>): Promise<void> {
-    return this.runOnConnection(({ database, persist }) =>
-      database.write(async () => {
-        await write(database);
-        await persist();
-      }),
-    );
-  }
-
-  private async runOnConnection<Result>(
-    operation: (connection: Connection) => Promise<Result>,
-  ): Promise<Result> {
+  /** Only a broken connection is replaced: WatermelonDB cannot close one, so each holds its files. */
+  private async getConnection(): Promise<Connection> {
     this.connection ??= this.openConnection();
-    try {
-      return await operation(await this.connection);
-    } catch (error) {
-      // WatermelonDB keeps a failed batch in memory, where the next write would persist it.
-      this.connection = null;
-      throw error;
+    if ((await this.connection).isBroken()) {
+      const replacement = await this.openConnection();
+      this.connection = Promise.resolve(replacement);
     }
+    return this.connection;
   }
 }

@@ -1,34 +1,30 @@
-import { Q, type Database, type Model } from '@nozbe/watermelondb';
+import { Q, type Database } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
 import type { LogEvent, LogSession } from '../../core/log/LogEvent';
 import type { LogStorage } from '../../core/log/LogStorage';
 import type { ConnectionManager } from './Connection';
 import { EVENT_TABLE, SESSION_TABLE } from './logSchema';
-import {
-  getColumnValues,
-  readRow,
-  type IdentifiedRow,
-  type TableDefinition,
-} from './tableDefinition';
+import { createRawRecord, fetchIds, fetchRows } from './rawRecords';
+import type { IdentifiedRow, TableDefinition } from './tableDefinition';
 
 const SESSION_ID_COLUMN = EVENT_TABLE.columns.sessionId.name;
 const SEQUENCE_COLUMN = EVENT_TABLE.columns.sequence.name;
 
-function fetchRecords(database: Database, table: string, ...where: Q.Clause[]): Promise<Model[]> {
-  return database.get(table).query(where).fetch();
-}
-
-function prepareCreate<Row extends IdentifiedRow>(
-  database: Database,
+function createInsertion<Row extends IdentifiedRow>(
   table: TableDefinition<Row>,
   row: Row,
-): Model {
-  const values = { id: row.id, ...getColumnValues(table, row) };
-  return database.get(table.name).prepareCreateFromDirtyRaw(values);
+): BatchOperation {
+  return ['create', table.name, createRawRecord(table, row)];
 }
 
-function prepareRemoval(records: readonly Model[]): Model[] {
-  return records.map((record) => record.prepareDestroyPermanently());
+async function createRemovals(
+  database: Database,
+  tableName: string,
+  ...where: Q.Clause[]
+): Promise<BatchOperation[]> {
+  const ids = await fetchIds(database, tableName, ...where);
+  return ids.map((id) => ['destroyPermanently', tableName, id]);
 }
 
 export class WatermelonLogStorage implements LogStorage {
@@ -55,32 +51,31 @@ export class WatermelonLogStorage implements LogStorage {
     events: readonly LogEvent[],
     minSequence: number,
   ): Promise<void> {
-    return this.connections.runWrite(async (database) => {
-      const [storedSessions, droppedEvents] = await Promise.all([
-        fetchRecords(database, SESSION_TABLE.name, Q.where('id', session.id)),
-        fetchRecords(
-          database,
-          EVENT_TABLE.name,
-          Q.where(SEQUENCE_COLUMN, Q.lt(minSequence)),
-          Q.where(SESSION_ID_COLUMN, session.id),
-        ),
-      ]);
-      await database.batch([
-        ...(storedSessions.length === 0 ? [prepareCreate(database, SESSION_TABLE, session)] : []),
-        ...prepareRemoval(droppedEvents),
-        ...events.map((event) => prepareCreate(database, EVENT_TABLE, event)),
+    const isDropped = Q.and(
+      Q.where(SEQUENCE_COLUMN, Q.lt(minSequence)),
+      Q.where(SESSION_ID_COLUMN, session.id),
+    );
+    return this.connections.runTask(async ({ database, commit }) => {
+      const storedSessionIds = await fetchIds(database, SESSION_TABLE.name);
+      // The query scans the whole table, and cannot match while minSequence is 0.
+      const removals =
+        minSequence > 0 ? await createRemovals(database, EVENT_TABLE.name, isDropped) : [];
+      await commit([
+        ...(storedSessionIds.includes(session.id) ? [] : [createInsertion(SESSION_TABLE, session)]),
+        ...removals,
+        ...events.map((event) => createInsertion(EVENT_TABLE, event)),
       ]);
     });
   }
 
   removeSessions(sessionIds: readonly string[]): Promise<void> {
     const isRemoved = Q.oneOf([...sessionIds]);
-    return this.connections.runWrite(async (database) => {
-      const records = await Promise.all([
-        fetchRecords(database, SESSION_TABLE.name, Q.where('id', isRemoved)),
-        fetchRecords(database, EVENT_TABLE.name, Q.where(SESSION_ID_COLUMN, isRemoved)),
+    return this.connections.runTask(async ({ database, commit }) => {
+      const removals = await Promise.all([
+        createRemovals(database, SESSION_TABLE.name, Q.where('id', isRemoved)),
+        createRemovals(database, EVENT_TABLE.name, Q.where(SESSION_ID_COLUMN, isRemoved)),
       ]);
-      await database.batch(prepareRemoval(records.flat()));
+      await commit(removals.flat());
     });
   }
 
@@ -88,9 +83,6 @@ export class WatermelonLogStorage implements LogStorage {
     table: TableDefinition<Row>,
     ...where: Q.Clause[]
   ): Promise<Row[]> {
-    return this.connections.runRead(async (database) => {
-      const records = await fetchRecords(database, table.name, ...where);
-      return records.map((record) => readRow(table, record));
-    });
+    return this.connections.runTask(({ database }) => fetchRows(database, table, ...where));
   }
 }

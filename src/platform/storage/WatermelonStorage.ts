@@ -1,4 +1,5 @@
-import type { Collection, Database, Model } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
 import {
   TABLE_NAMES,
@@ -9,73 +10,54 @@ import {
 } from '../../core/storage/Storage';
 import type { ConnectionManager } from './Connection';
 import { LIBRARY_TABLES } from './librarySchema';
-import { getColumnValues, readRow } from './tableDefinition';
+import { createRawRecord, fetchIds, fetchRows } from './rawRecords';
 
-type RecordsById = Map<string, Model>;
-
-/** Prepares the operations for one table, and updates `records` to match. */
-function prepareOperations<T extends TableName>(
-  database: Database,
+function createOperations<T extends TableName>(
   table: T,
   changes: ChangeSet,
-  records: RecordsById,
-): Model[] {
+  storedIds: ReadonlySet<string>,
+): BatchOperation[] {
   const definition = LIBRARY_TABLES[table];
-  return [...changes[table]].flatMap(([id, row]) => {
-    const record = records.get(id);
-    if (!row) {
-      records.delete(id);
-      return record?.prepareDestroyPermanently() ?? [];
-    }
-    const values = getColumnValues(definition, row);
-    if (record) {
-      return record.prepareUpdate(() => {
-        for (const [column, value] of Object.entries(values)) record._setRaw(column, value);
-      });
-    }
-    const newRecord = database.get(definition.name).prepareCreateFromDirtyRaw({ id, ...values });
-    records.set(id, newRecord);
-    return newRecord;
+  return Array.from(changes[table], ([id, row]): BatchOperation => {
+    if (!row) return ['destroyPermanently', definition.name, id];
+    const type = storedIds.has(id) ? 'update' : 'create';
+    return [type, definition.name, createRawRecord(definition, row)];
   });
+}
+
+async function fetchIdsByTable(database: Database): Promise<Map<TableName, Set<string>>> {
+  const idsByTable = new Map<TableName, Set<string>>();
+  for (const table of TABLE_NAMES) {
+    idsByTable.set(table, new Set(await fetchIds(database, LIBRARY_TABLES[table].name)));
+  }
+  return idsByTable;
 }
 
 export class WatermelonStorage implements Storage {
   private readonly connections: ConnectionManager;
-  /** Keyed by collection, so that the cache is discarded together with a failed connection. */
-  private readonly recordCache = new WeakMap<Collection<Model>, RecordsById>();
+  /** WatermelonDB has no upsert, so these decide between an insert and an update. */
+  private storedIdsByTable: Map<TableName, Set<string>> | null = null;
 
   constructor(connections: ConnectionManager) {
     this.connections = connections;
   }
 
   readTable<T extends TableName>(table: T): Promise<RowTypes[T][]> {
-    return this.connections.runRead(async (database) => {
-      const records = await this.loadRecords(database, table);
-      return Array.from(records.values(), (record) => readRow(LIBRARY_TABLES[table], record));
-    });
+    return this.connections.runTask(({ database }) => fetchRows(database, LIBRARY_TABLES[table]));
   }
 
   commit(changes: ChangeSet): Promise<void> {
-    return this.connections.runWrite(async (database) => {
-      // WatermelonDB requires that prepared operations reach batch() synchronously, so load first.
-      const loadedTables = await Promise.all(
-        TABLE_NAMES.map(async (table) => [table, await this.loadRecords(database, table)] as const),
+    return this.connections.runTask(async ({ database, commit }) => {
+      this.storedIdsByTable ??= await fetchIdsByTable(database);
+      await commit(
+        [...this.storedIdsByTable].flatMap(([table, ids]) => createOperations(table, changes, ids)),
       );
-      await database.batch(
-        loadedTables.flatMap(([table, records]) =>
-          prepareOperations(database, table, changes, records),
-        ),
-      );
+      for (const [table, storedIds] of this.storedIdsByTable) {
+        for (const [id, row] of changes[table]) {
+          if (row) storedIds.add(id);
+          else storedIds.delete(id);
+        }
+      }
     });
-  }
-
-  private async loadRecords(database: Database, table: TableName): Promise<RecordsById> {
-    const collection = database.get(LIBRARY_TABLES[table].name);
-    let records = this.recordCache.get(collection);
-    if (!records) {
-      records = new Map((await collection.query().fetch()).map((record) => [record.id, record]));
-      this.recordCache.set(collection, records);
-    }
-    return records;
   }
 }

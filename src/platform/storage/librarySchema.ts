@@ -53,7 +53,10 @@ export const LIBRARY_TABLES: { readonly [T in TableName]: TableDefinition<RowTyp
   values: { name: 'stored_values', columns: { json: { name: 'json', type: 'string' } } },
 };
 
-/** To change a table, append a migration: the schema version follows the last one. */
+/**
+ * To change a table, append a migration: the schema version follows the last one. Also append one
+ * when older releases cannot parse a stored value, so that they refuse to open the database.
+ */
 export const LIBRARY_DATABASE = defineDatabase(
   Object.values(LIBRARY_TABLES),
   schemaMigrations({ migrations: [] }),

@@ -38,27 +38,3 @@ export function defineDatabase(
     ),
   };
 }
-
-export function readRow<Row extends IdentifiedRow>(
-  table: TableDefinition<Row>,
-  record: Model,
-): Row {
-  const row: Record<string, unknown> = { id: record.id };
-  for (const [field, column] of Object.entries<ColumnSchema>(table.columns)) {
-    row[field] = record._getRaw(column.name);
-  }
-  return row as Row;
-}
-
-/** Returns the values of `row` by column name, without its id. */
-export function getColumnValues<Row extends IdentifiedRow>(
-  table: TableDefinition<Row>,
-  row: Row,
-): Record<string, string | number | boolean | null> {
-  return Object.fromEntries(
-    Object.entries<ColumnSchema>(table.columns).map(([field, column]) => [
-      column.name,
-      row[field as keyof Row] as string | number | boolean | null,
-    ]),
-  );
-}
