@@ -89,3 +89,10 @@ it('stores the events of a failed write with the next one', async () => {
   }
   expect(await logStorage.readEvents(log.session.id)).toHaveLength(2);
 });
+
+it('starts the app with a notice if the stored log is unreadable', async () => {
+  const logStorage = new MemoryLogStorage();
+  vi.spyOn(logStorage, 'readSessions').mockRejectedValue(new Error('malformed database'));
+  const { notices } = await createTestServices({ logStorage });
+  expect(notices.items).toMatchObject([{ message: 'Could not open earlier logs' }]);
+});

@@ -3,7 +3,7 @@ export type CancelTimer = () => void;
 export interface Clock {
   /** Wall-clock time, for timestamps. It can jump in either direction. */
   getEpochMs(): number;
-  /** Time that never decreases, for durations. */
+  /** Time that never decreases, for durations. It does not advance while a phone sleeps. */
   getMonotonicMs(): number;
   setTimeout(callback: () => void, delayMs: number): CancelTimer;
   setInterval(callback: () => void, intervalMs: number): CancelTimer;

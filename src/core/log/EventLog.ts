@@ -44,8 +44,14 @@ export class EventLog implements LogWriter {
   private cancelFlushTimer: CancelTimer | null = null;
   private hasReportedFailure = false;
 
+  /** Never rejects: an unreadable log must not make the library inaccessible. */
   static async open(dependencies: Dependencies): Promise<EventLog> {
-    return new EventLog(dependencies, await dependencies.logStorage.readSessions());
+    const storedSessions = await dependencies.logStorage.readSessions().catch((cause: unknown) => {
+      const detail = describeError(cause);
+      dependencies.notices.showError(new UserError('Could not open earlier logs', { detail }));
+      return [];
+    });
+    return new EventLog(dependencies, storedSessions);
   }
 
   private constructor(dependencies: Dependencies, storedSessions: LogSession[]) {
