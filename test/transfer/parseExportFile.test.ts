@@ -54,6 +54,7 @@ describe('a rejection', () => {
       serializeWithGroup({ proximityUuid: '1234' }),
       'Group 1, proximityUuid is "1234"',
     ],
+    ['a long name', serializeWithGroup({ name: `A${'🚪'.repeat(60)}` }), '🚪…". Use at most 40'],
     ['a major out of range', serializeWithBeacon({ major: 70_000 }), 'beacon 1, major is 70000'],
     ['a missing minor', serializeWithBeacon({ minor: undefined }), 'beacon 1, minor is missing'],
     [

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { describeError, UserError } from '../common/errors';
+import { truncateText } from '../common/text';
 
 export const MAX_DOCUMENT_BYTE_COUNT = 25_000_000;
 const MAX_QUOTED_VALUE_LENGTH = 48;
@@ -121,6 +122,6 @@ function describeValue(value: unknown): string {
   if (Array.isArray(value)) return 'a list';
   if (typeof value === 'object' && value !== null) return 'an object';
   if (typeof value !== 'string') return String(value);
-  const isLong = value.length > MAX_QUOTED_VALUE_LENGTH;
-  return JSON.stringify(isLong ? `${value.slice(0, MAX_QUOTED_VALUE_LENGTH)}…` : value);
+  const excerpt = truncateText(value, MAX_QUOTED_VALUE_LENGTH);
+  return JSON.stringify(excerpt === value ? value : `${excerpt}…`);
 }
