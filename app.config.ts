@@ -52,6 +52,7 @@ const config: ExpoConfig = {
       },
     ],
     './modules/beacon/plugin/withBeacon.ts',
+    './modules/beacon/plugin/withLaunchLink.ts',
     '@bacons/apple-targets',
   ],
   extra: { sourceUrl: process.env.SOURCE_URL },

@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -112,6 +113,13 @@ describe('the Android project', () => {
     },
   );
 
+  it('drops the link of a recreated activity before expo-linking reads it', () => {
+    const packagePath = BUNDLE_ID.replaceAll('.', '/');
+    expect(project.readFile(`android/app/src/main/java/${packagePath}/MainActivity.kt`)).toMatch(
+      /savedInstanceState != null \|\| isFromRecents[^}]*intent\.setData\(null\)[^]*super\.onCreate/,
+    );
+  });
+
   it('requires Android 8', () => {
     expect(project.readFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
@@ -143,13 +151,14 @@ describe('the Android project', () => {
 });
 
 describe('the iOS project', () => {
+  const XCODE_PROJECT_PATH = 'ios/BleBeaconSimulator.xcodeproj/project.pbxproj';
   let infoPlist: string;
   let xcodeProject: string;
   let libraryNames: string[];
 
   beforeAll(async () => {
     infoPlist = project.readFile('ios/BleBeaconSimulator/Info.plist');
-    xcodeProject = project.readFile('ios/BleBeaconSimulator.xcodeproj/project.pbxproj');
+    xcodeProject = project.readFile(XCODE_PROJECT_PATH);
     const { dependencies } = await project.runAutolinking('react-native-config', 'ios');
     libraryNames = Object.keys(dependencies);
   });
@@ -167,6 +176,7 @@ describe('the iOS project', () => {
     'NSLocationWhenInUseUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationAlwaysUsageDescription',
+    'NSLocalNetworkUsageDescription',
   ])('explains %s in terms of beacons', (key) => {
     expect(infoPlist).toMatch(new RegExp(`<key>${key}</key>\\s*<string>[^<]*beacon`));
   });
@@ -197,6 +207,24 @@ describe('the iOS project', () => {
 
   it('signs both configurations of both targets with the team', () => {
     expect(findAll(xcodeProject, /DEVELOPMENT_TEAM = (\w+);/g)).toEqual(Array(4).fill(TEAM_ID));
+  });
+
+  it('loses the team, and nothing else, before `expo run:ios`', () => {
+    const args = ['--import', 'tsx', resolve('scripts/prepareIosSigning.ts')];
+    execFileSync(process.execPath, args, { cwd: project.directory });
+
+    expect(project.readFile(XCODE_PROJECT_PATH).split('\n')).toEqual(
+      xcodeProject.split('\n').filter((line) => !line.includes('DEVELOPMENT_TEAM')),
+    );
+  });
+
+  it.each([
+    ['MARKETING_VERSION', 'CFBundleShortVersionString'],
+    ['CURRENT_PROJECT_VERSION', 'CFBundleVersion'],
+  ])('sets %s in both targets to the %s of the app', (setting, key) => {
+    const [version] = findAll(infoPlist, new RegExp(`<key>${key}</key>\\s*<string>(.+?)<`, 'g'));
+    const values = findAll(xcodeProject, new RegExp(`${setting} = (.+);`, 'g'));
+    expect(values).toEqual(Array(4).fill(version));
   });
 
   it('embeds the watch app', () => {
