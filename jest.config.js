@@ -1,18 +1,16 @@
 const ES_MODULE_PACKAGES = ['mobx', 'lucide-react-native', '@scure', '@shopify/flash-list'];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const BABEL_PRESET = require.resolve('babel-preset-expo', { paths: [require.resolve('expo')] });
+const [, babelOptions] = require('jest-expo/jest-preset').transform[SOURCE_PATTERN];
 
 function createProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
-  // The platform presets name no Babel preset, and Metro needs no babel.config.js.
+  // Only jest-expo's default preset finds Expo's Babel preset without a babel.config.js.
   const [transformer, options] = transform[SOURCE_PATTERN];
-  const babel = [transformer, { ...options, presets: [BABEL_PRESET] }];
+  const babel = [transformer, { ...babelOptions, ...options }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens'],
-    // expo-font imports expo-asset without declaring it. Metro looks among Expo's packages too.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
     transform: { [SOURCE_PATTERN]: babel, '\\.mjs$': babel },

@@ -4,7 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import type { AppStartup } from './core/AppStartup';
 import { StartupScreen } from './features/shell/StartupScreen';
@@ -12,7 +12,7 @@ import { ServicesContext } from './features/shell/useServices';
 import { FONT_SOURCES, ThemeProvider } from './ui';
 
 // Off by default in a browser, where the controls of hidden tabs would stay in the tab order.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 void preventAutoHideAsync();
 
 interface Props {

@@ -12,7 +12,7 @@ import { navigateBack } from './navigateBack';
 import { ScrollArea, ScrollListenerContext } from './ScrollArea';
 import { IsListPaneContext } from './StackLayout';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, SPACE } from './theme/metrics';
+import { CONTENT_COLUMN, SPACE } from './theme/metrics';
 import { createStyles } from './theme/useColors';
 import { Toolbar } from './Toolbar';
 
@@ -24,6 +24,8 @@ interface Props {
   readonly onBack?: () => void;
   /** Buttons at the end of the header. */
   readonly actions?: ReactNode;
+  /** Controls fixed below the header. */
+  readonly subheader?: ReactNode;
   /** Buttons fixed below the content, above the keyboard. */
   readonly footer?: ReactNode;
   /** False when the content is a `VirtualList`, which scrolls and pads itself. */
@@ -33,7 +35,7 @@ interface Props {
 
 /** The scaffold of every screen. The app's frame keeps it clear of system bars and the keyboard. */
 export function Screen(props: Props): ReactNode {
-  const { title, backHref, actions, footer, scroll = true, children } = props;
+  const { title, backHref, actions, subheader, footer, scroll = true, children } = props;
   const onBack = props.onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -65,6 +67,7 @@ export function Screen(props: Props): ReactNode {
         </Row>
         <Toolbar gap="none">{actions}</Toolbar>
       </Row>
+      {subheader && <View style={[styles.column, styles.subheader]}>{subheader}</View>}
       <View style={[styles.headerRule, isScrolled && styles.visibleRule]} />
       <ScrollListenerContext value={setIsScrolled}>
         {scroll ? (
@@ -72,7 +75,7 @@ export function Screen(props: Props): ReactNode {
             {children}
           </ScrollArea>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={styles.fill}>{children}</View>
         )}
       </ScrollListenerContext>
       {footer && (
@@ -103,9 +106,10 @@ export function DetailPlaceholder({ title, children }: PlaceholderProps): ReactN
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: CONTENT_COLUMN,
   fill: { flex: 1 },
   header: { minHeight: 60, padding: SPACE.sm, paddingLeft: SPACE.xs },
+  subheader: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   headerRule: { height: 1, marginTop: -1 },
   visibleRule: { backgroundColor: colors.hairline },
   titleRow: { flexGrow: 1, flexShrink: 1 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCell } from './host/ListCell';
 import { PanelRow } from './Panel';
 import { ScrollArea } from './ScrollArea';
-import { SPACE } from './theme/metrics';
+import { CONTENT_COLUMN, SPACE } from './theme/metrics';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> {
   readonly items: readonly Item[];
@@ -51,7 +51,12 @@ export function VirtualList<Item>(props: Props<Item>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  content: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.lg,
+  },
   header: { gap: SPACE.lg, paddingBottom: SPACE.sm },
   footer: { gap: SPACE.xl, paddingTop: SPACE.xl },
   empty: { paddingTop: SPACE.lg },

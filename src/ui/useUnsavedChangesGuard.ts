@@ -1,9 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useConfirm } from './ConfirmProvider';
-import { confirmBeforeUnload } from './host/appWindow';
+import { confirmBeforeUnload, interceptBrowserBack } from './host/appWindow';
 
 /**
  * Asks before the screen closes with unsaved changes. Returns `allowLeave`, which the editor calls
@@ -15,6 +15,12 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const isLeaveAllowed = useRef(false);
 
   useEffect(() => (hasUnsavedChanges ? confirmBeforeUnload() : undefined), [hasUnsavedChanges]);
+  useFocusEffect(
+    useCallback(
+      () => (hasUnsavedChanges ? interceptBrowserBack(navigation.goBack) : undefined),
+      [hasUnsavedChanges, navigation],
+    ),
+  );
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (isLeaveAllowed.current) return navigation.dispatch(action);
     void confirm({

@@ -20,57 +20,67 @@ interface Props {
 export function LogEventList({ events, linkedEventId }: Props): ReactNode {
   const listRef = useRef<FlashListRef<LogEvent>>(null);
   const lastOffset = useRef(0);
-  const [linkedIndex] = useState(() => events.findIndex(({ id }) => id === linkedEventId));
-  const [scrollMode, setScrollMode] = useState<'at-link' | 'following' | 'reading'>(
-    linkedIndex === -1 ? 'following' : 'at-link',
-  );
-  const [initialIndex] = useState(linkedIndex === -1 ? events.length - 1 : linkedIndex);
-  const isFollowing = scrollMode === 'following';
+  const [isFollowing, setIsFollowing] = useState(linkedEventId === undefined);
+  // Shown while the user reads: a full log drops its oldest events, which would move every row.
+  const [frozenEvents, setFrozenEvents] = useState<readonly LogEvent[] | null>(null);
+  const items = frozenEvents ?? events;
 
   function followEnd(): void {
     if (isFollowing) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
   useEffect(followEnd, [events, isFollowing]);
 
+  function scrollToInitialPosition(): void {
+    const index = items.findIndex(({ id }) => id === linkedEventId);
+    if (index === -1) followEnd();
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
+
+  function startFollowing(): void {
+    setIsFollowing(true);
+    setFrozenEvents(null);
+  }
+
+  function stopFollowing(): void {
+    setIsFollowing(false);
+    setFrozenEvents(items);
+  }
+
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     // New events also move the end away, so only an upward scroll stops the following.
     const hasScrolledUp = contentOffset.y < lastOffset.current;
     lastOffset.current = contentOffset.y;
-    if (distanceToEnd <= FOLLOW_DISTANCE) setScrollMode('following');
-    else if (hasScrolledUp || !isFollowing) setScrollMode('reading');
+    if (distanceToEnd <= FOLLOW_DISTANCE) startFollowing();
+    else if (hasScrolledUp || !isFollowing) stopFollowing();
   }
 
   return (
     <>
       <VirtualList
         ref={listRef}
-        items={events}
+        items={items}
         getKey={(event) => event.id}
-        initialScrollIndex={initialIndex}
-        // A full log drops its oldest events, which must not move the rows that are being read.
-        maintainVisibleContentPosition={{ disabled: isFollowing }}
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
-        onLoad={followEnd}
+        onLoad={scrollToInitialPosition}
         onLayout={followEnd}
         onContentSizeChange={followEnd}
         renderItem={(event, index) => (
           <LogEventRow
             event={event}
             isLinked={event.id === linkedEventId}
-            showsDate={formatDate(event.at) !== formatDate((events[index - 1] ?? event).at)}
+            showsDate={formatDate(event.at) !== formatDate((items[index - 1] ?? event).at)}
           />
         )}
       />
-      {scrollMode === 'reading' && (
+      {frozenEvents && (
         <View style={styles.latestButton}>
           <Toolbar>
             <Button
               label="Latest"
               accessibilityLabel="Latest events"
               icon={ArrowDown}
-              variant="primary"
-              onPress={() => setScrollMode('following')}
+              onPress={startFollowing}
             />
           </Toolbar>
         </View>
@@ -80,5 +90,5 @@ export function LogEventList({ events, linkedEventId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  latestButton: { position: 'absolute', bottom: SPACE.md, right: SPACE.xl },
+  latestButton: { position: 'absolute', bottom: SPACE.md, alignSelf: 'center' },
 });

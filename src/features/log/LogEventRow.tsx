@@ -44,8 +44,12 @@ export const LogEventRow = memo(function LogEventRow({
             {uuidPrefix}
           </Text>
         )}
-        {isLinked && <Badge label="Selected event" icon={Bell} tone="accent" />}
       </Row>
+      {isLinked && (
+        <Row>
+          <Badge label="Selected event" icon={Bell} tone="accent" />
+        </Row>
+      )}
     </View>
   );
 });

@@ -81,6 +81,25 @@ export const LogScreen = observer(function LogScreen(): ReactNode {
     <Screen
       title="Log"
       scroll={false}
+      subheader={
+        <Column gap={isCompact ? 'xs' : 'lg'}>
+          <Toolbar>
+            <SessionPickerButton session={session} onChange={setSessionId} />
+            <TypeFilterButton
+              events={sessionEvents ?? []}
+              selectedTypes={selectedTypes}
+              onChange={setSelectedTypes}
+            />
+          </Toolbar>
+          {eventCount > 0 && (
+            <SectionLabel>
+              {isFiltered && `${formatInteger(events.length)} of `}
+              {formatCount(eventCount, 'event')}
+              {!isCompact && ` · ${formatDateTime(session.startedAt)}`}
+            </SectionLabel>
+          )}
+        </Column>
+      }
       actions={
         <>
           <Button
@@ -100,23 +119,6 @@ export const LogScreen = observer(function LogScreen(): ReactNode {
         </>
       }
     >
-      <Column gap={isCompact ? 'xs' : 'lg'} style={styles.controls}>
-        <Toolbar>
-          <SessionPickerButton session={session} onChange={setSessionId} />
-          <TypeFilterButton
-            events={sessionEvents ?? []}
-            selectedTypes={selectedTypes}
-            onChange={setSelectedTypes}
-          />
-        </Toolbar>
-        {eventCount > 0 && (
-          <SectionLabel>
-            {isFiltered && `${formatInteger(events.length)} of `}
-            {formatCount(eventCount, 'event')}
-            {!isCompact && ` · ${formatDateTime(session.startedAt)}`}
-          </SectionLabel>
-        )}
-      </Column>
       {events.length > 0 && (
         <LogEventList
           key={[session.id, linkedEvent?.id, ...selectedTypes].join()}
@@ -144,6 +146,5 @@ export const LogScreen = observer(function LogScreen(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   empty: { flexGrow: 1, paddingHorizontal: SPACE.lg },
 });

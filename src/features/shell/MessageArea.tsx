@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column, createStyles, ScrollArea, SPACE } from '../../ui';
+import { LinkConfirmationBanner } from '../links/LinkConfirmationBanner';
 import { ScanInterruptionBanner } from '../scan/ScanInterruptionBanner';
 import { BroadcastInterruptionBanner } from './BroadcastInterruptionBanner';
 import { NoticeList } from './NoticeList';
@@ -19,6 +20,7 @@ export function MessageArea(): ReactNode {
           onLayout={({ nativeEvent }) => setHasMessages(nativeEvent.layout.height > 0)}
           style={styles.messages}
         >
+          <LinkConfirmationBanner />
           <NoticeList />
           <RadioUnavailableBanner />
           <BroadcastInterruptionBanner />

@@ -27,5 +27,6 @@ function NoticeBanner({ notice }: { readonly notice: Notice }): ReactNode {
 
 export const NoticeList = observer(function NoticeList(): ReactNode {
   const { notices } = useServices();
-  return notices.items.map((notice) => <NoticeBanner key={notice.id} notice={notice} />);
+  // Newest first, so that it is in view when the message area overflows.
+  return notices.items.map((notice) => <NoticeBanner key={notice.id} notice={notice} />).reverse();
 });

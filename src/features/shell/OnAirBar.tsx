@@ -1,4 +1,3 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import {
   LiveIndicator,
   Row,
   SPACE,
+  StopIcon,
   Text,
   useAnnouncement,
   useIsCompact,
@@ -39,7 +39,7 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
         <Text variant="captionStrong" color="accent" style={styles.fill}>
           On air {formatPair(beacon)}
         </Text>
-        <IconButton label="Stop broadcast" icon={CircleStop} onPress={stopBroadcast} />
+        <IconButton label="Stop broadcast" icon={StopIcon} onPress={stopBroadcast} />
       </Row>
     );
   }
@@ -61,7 +61,7 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
       <Button
         label="Stop"
         accessibilityLabel="Stop broadcast"
-        icon={CircleStop}
+        icon={StopIcon}
         onPress={stopBroadcast}
       />
     </Row>

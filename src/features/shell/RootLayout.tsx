@@ -2,7 +2,6 @@ import { DefaultTheme, Slot, ThemeProvider as NavigationThemeProvider } from 'ex
 import { useMemo, type ReactNode } from 'react';
 
 import { ConfirmProvider, PALETTES, useColors } from '../../ui';
-import { LinkConfirmationDialog } from '../links/LinkConfirmationDialog';
 import { WakeLock } from './WakeLock';
 
 export function RootLayout(): ReactNode {
@@ -21,7 +20,6 @@ export function RootLayout(): ReactNode {
       <ConfirmProvider>
         <Slot />
         <WakeLock />
-        <LinkConfirmationDialog />
       </ConfirmProvider>
     </NavigationThemeProvider>
   );

@@ -15,3 +15,21 @@ export function confirmBeforeUnload(): () => void {
   window.addEventListener('beforeunload', preventUnload);
   return () => window.removeEventListener('beforeunload', preventUnload);
 }
+
+/**
+ * Calls `onBack` in place of the browser's own Back, until the result is called. The router applies
+ * a history change without asking the screens that it removes.
+ */
+export function interceptBrowserBack(onBack: () => void): () => void {
+  function handleNavigate(event: NavigateEvent): void {
+    const isBack =
+      event.navigationType === 'traverse' &&
+      event.destination.index < (navigation.currentEntry?.index ?? 0);
+    if (!isBack || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  }
+  // Older versions of Firefox and Safari lack the Navigation API.
+  window.navigation?.addEventListener('navigate', handleNavigate);
+  return () => window.navigation?.removeEventListener('navigate', handleNavigate);
+}
