@@ -8,7 +8,7 @@ import { CONTROL_PATH, RADIO_PATH } from '../protocol';
 import { serveControl } from './serveControl';
 
 const HTTP_FORBIDDEN = 403;
-const CONSOLE_MESSAGE_PREFIX = '{"type":"log"';
+const CONSOLE_MESSAGE_FIELD = '"type":"log"';
 
 function serveDeviceRadio(lab: Lab, socket: WebSocket, deviceName: string): void {
   const device = lab.devices.find(({ name }) => name === deviceName);
@@ -34,7 +34,7 @@ function relaySocket(client: WebSocket, upstreamUrl: string): void {
   upstream.on('close', () => client.close());
   client.on('message', (data, binary) => {
     // The consoles of all devices would otherwise be interleaved in the terminal.
-    if (!String(data).startsWith(CONSOLE_MESSAGE_PREFIX)) upstream.send(data, { binary });
+    if (!String(data).includes(CONSOLE_MESSAGE_FIELD)) upstream.send(data, { binary });
   });
   client.on('close', () => upstream.terminate());
 }

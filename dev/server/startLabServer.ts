@@ -57,6 +57,8 @@ export async function startLabServer(options: LabServerOptions): Promise<LabServ
     prefix: SYNC_PATH,
     upstream: syncServer.url,
     destroyAgent: true,
+    // A cancelled long poll keeps its upstream connection until it expires, so the pool is unbounded.
+    undici: { connections: null },
   });
   await serveApp(server, appSource);
   const url = await server.listen({ host: LOOPBACK_ADDRESS, port });

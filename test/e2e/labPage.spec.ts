@@ -15,6 +15,7 @@ import {
 } from './beaconFlows';
 import { getReadingRow, startScan } from './scanFlows';
 import { expect, test } from './support/fixtures';
+import { getSyncStatus } from './syncFlows';
 
 function getFramedDevice(page: Page, name: string) {
   return { page: page.getByTitle(`Screen of ${name}`).contentFrame() };
@@ -206,12 +207,19 @@ test('a file that is no recording is explained', async ({ lab }) => {
   await expect(page.getByRole('alert')).toContainText('Not a valid recording');
 });
 
-test('the inbox shows a sign-in code', async ({ lab }) => {
+test('a code from the inbox gives a sign-in that survives a reload', async ({ lab }) => {
+  const phone = await lab.openDevice({ name: 'A', path: '/settings/account' });
   const page = await lab.openLabPage();
+  await getField(phone, 'E-mail address').fill('tester@example.com');
+  await getButton(phone, 'Send code').click();
 
-  lab.model.addMail({ to: 'tester@example.com', code: '012345' });
+  const code = await page.getByRole('log', { name: 'Inbox' }).getByText(/^\d+$/).innerText();
+  await getField(phone, 'Code').fill(code);
+  await getButton(phone, 'Sign in').click();
+  await expect(getSyncStatus(phone, 'Synced')).toBeVisible();
+  await phone.relaunch();
 
-  await expect(page.getByRole('log', { name: 'Inbox' })).toContainText('012345');
+  await expect(getSyncStatus(phone, 'Synced')).toBeVisible();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

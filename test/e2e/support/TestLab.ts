@@ -23,10 +23,6 @@ const VIEWPORTS = {
   lab: { width: 1440, height: 900 },
 };
 
-// On a first launch WatermelonDB resets the empty database. LokiJS logs this line if its own
-// connection is still closing, and then completes the deletion.
-const LOKI_RESET_MESSAGE = /^Deleting database failed because it's blocked/;
-
 interface DeviceOptions extends BrowserContextOptions {
   name: string;
   kind?: DeviceKind;
@@ -42,11 +38,11 @@ export class TestLab {
   private readonly server: LabServer;
   private readonly contexts: BrowserContext[] = [];
   private readonly pageErrors: string[] = [];
-  private readonly allowedErrors = [LOKI_RESET_MESSAGE];
+  private readonly allowedErrors: RegExp[] = [];
 
-  static async start(browser: Browser, databaseUrl: string | null = null) {
+  static async start(browser: Browser) {
     const appSource = { exportDirectory: LAB_APP_DIRECTORY };
-    return new TestLab(browser, await startLabServer({ port: 0, appSource, databaseUrl }));
+    return new TestLab(browser, await startLabServer({ port: 0, appSource, databaseUrl: null }));
   }
 
   private constructor(browser: Browser, server: LabServer) {
@@ -96,12 +92,6 @@ export class TestLab {
     const page = await context.newPage();
     await page.goto(path);
     return page;
-  }
-
-  /** Places two devices or fixed beacons `distanceM` apart, up to 6.5 m. */
-  setDistance(first: { name: string }, second: { name: string }, distanceM: number) {
-    this.model.moveStation(first.name, { x: 0.25, y: 2 });
-    this.model.moveStation(second.name, { x: 0.25 + distanceM, y: 2 });
   }
 
   /** Takes iBeacons or hex payloads. They stand together, 2 m from the newest device. */

@@ -5,21 +5,18 @@ import { keyboardUser, pointerUser, type User } from './user';
 
 interface Fixtures {
   inputMethod: 'pointer' | 'keyboard';
-  /** The database of the lab's sync server. Null keeps its data in memory. */
-  databaseUrl: string | null;
   lab: TestLab;
   user: User;
 }
 
 export const test = base.extend<Fixtures>({
   inputMethod: ['pointer', { option: true }],
-  databaseUrl: [null, { option: true }],
 
   user: ({ inputMethod }, provide) =>
     provide(inputMethod === 'keyboard' ? keyboardUser : pointerUser),
 
-  lab: async ({ browser, databaseUrl }, provide) => {
-    const lab = await TestLab.start(browser, databaseUrl);
+  lab: async ({ browser }, provide) => {
+    const lab = await TestLab.start(browser);
     await provide(lab);
     const errors = lab.getUnexpectedErrors();
     await lab.close();
