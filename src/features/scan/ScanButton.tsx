@@ -1,10 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, SPACE } from '../../ui';
+import { Button, SPACE, StopIcon } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { useStartScan } from './useStartScan';
@@ -18,7 +17,7 @@ export const ScanButton = observer(function ScanButton(): ReactNode {
     <Button
       style={styles.button}
       label="Stop scan"
-      icon={Square}
+      icon={StopIcon}
       onPress={() => runCommand(() => scanner.stopScan())}
     />
   ) : (
