@@ -7,6 +7,8 @@ import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
+import { DATABASE_NAME } from '../../src/platform/storage/createStorages';
+
 export { openConnection as openSqlite } from '../../src/platform/storage/driver';
 export { openConnection as openIndexedDb } from '../../src/platform/storage/driver.web';
 
@@ -14,5 +16,5 @@ export { openConnection as openIndexedDb } from '../../src/platform/storage/driv
 export function createDatabaseName() {
   const directory = mkdtempSync(join(tmpdir(), 'beacon-storage-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
-  return join(directory, 'ble-beacon-simulator');
+  return join(directory, DATABASE_NAME);
 }
