@@ -19,6 +19,7 @@ export const OWNER_EMAIL = 'owner@example.com';
 
 /** Adds `syncServer`: the real server with its default limits, on PostgreSQL and SMTP. */
 export const test = labTest.extend<{ syncServer: SyncServer }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   syncServer: async ({}, provide) => {
     const deployment = await createDeployment();
     try {

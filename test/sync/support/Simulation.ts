@@ -17,7 +17,7 @@ export const EMAIL = 'owner@example.com';
 /** Long enough for the edit debounce, a restamp and the resulting pulls. */
 const SETTLE_MS = 5000;
 
-export function sortRows(rows: readonly SyncRow[]) {
+function sortRows(rows: readonly SyncRow[]) {
   return [...rows].sort((left, right) => compareCodeUnits(getRowKey(left), getRowKey(right)));
 }
 

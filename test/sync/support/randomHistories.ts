@@ -15,7 +15,6 @@ import { Simulation, type Device } from './Simulation';
 const CLOCK_SKEWS_MS = [0, DAY_MS, -DAY_MS, 2 * MINUTE_MS, -2 * MINUTE_MS];
 // The longest delay exceeds the call timeout.
 const NETWORK_DELAYS_MS = [0, 50, 700, 3000, 12_000];
-// Steps with no pause between them produce equal stamps.
 const PAUSES_MS = [0, 0, 0, 300, 1100, 1100, 4000, 30_000];
 
 function pickItem<Item>(items: readonly Item[], value: number) {
@@ -41,6 +40,13 @@ const EDITS: Record<string, Action> = {
   createGroup: (device) => device.libraryEditor.createGroup(LOBBY_GROUP),
   renameGroup: (device, value) =>
     device.libraryEditor.updateGroup(pickGroupId(device, value), { name: `Group ${value}` }),
+  // Simultaneous edits produce equal stamps.
+  renameGroupOnEveryDevice: async (device, value, { devices }) => {
+    const groupId = pickGroupId(device, value);
+    for (const [index, { libraryEditor }] of devices.entries()) {
+      await libraryEditor.updateGroup(groupId, { name: `Group ${value}.${index}` });
+    }
+  },
   deleteGroup: (device, value) => device.libraryEditor.deleteGroup(pickGroupId(device, value)),
   createBeacon: (device, value) =>
     device.libraryEditor.createBeacon(pickGroupId(device, value), {
@@ -180,7 +186,7 @@ async function runHistory({ deviceCount, pageSize, steps }) {
 
 const stepArbitrary = fc.record({
   actionName: fc.oneof(
-    fc.constantFrom('renameGroup', 'relabelBeacon', 'editRegion'),
+    fc.constantFrom('renameGroupOnEveryDevice', 'relabelBeacon', 'editRegion'),
     fc.constantFrom(...Object.keys(EDITS)),
     fc.constantFrom(...Object.keys(FAULTS)),
   ),

@@ -9,8 +9,8 @@ import { createClientConfig } from '../../../server/postgres/connection';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
 /** pg takes whatever the URL omits from the PG* variables. */
-function getAdminUrl() {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGDATABASE = 'postgres' } = process.env;
+function getAdminUrl(environment: NodeJS.ProcessEnv) {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGDATABASE = 'postgres' } = environment;
   if (DATABASE_URL) return DATABASE_URL;
   const host =
     PGHOST ??
@@ -34,11 +34,9 @@ async function runQuery(url: string, text: string, values?: unknown[]) {
   }
 }
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** Creates an empty database with a random name. */
 export async function createTestDatabase() {
-  const adminUrl = getAdminUrl();
+  const adminUrl = getAdminUrl(process.env);
   const name = `beacon_test_${randomBytes(8).toString('hex')}`;
   await runQuery(adminUrl, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`).catch(
     (cause) => {
