@@ -1,25 +1,19 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
-import { AppState } from 'react-native';
 
 import type { LinkSource } from '../core/links/LinkSource';
 
+/** On Android this relies on `modules/beacon/plugin/withLaunchLink.ts`. */
 export const linkSource: LinkSource = {
   onLink(listener) {
-    function reportUrl(url: string | null): void {
-      if (url === null) return;
-      // expo-linking caches the latest URL. Clearing it keeps a link from being reported twice.
+    function reportUrl(url: string): void {
+      // expo-linking caches the latest URL, which would run again after a JavaScript reload.
       clearInitialURL();
       listener(url);
     }
 
-    const subscriptions = [
-      addEventListener('url', ({ url }) => reportUrl(url)),
-      // Android raises no "url" event when a link creates a new activity in a running process.
-      AppState.addEventListener('change', (state) => {
-        if (state === 'active') reportUrl(getLinkingURL());
-      }),
-    ];
-    reportUrl(getLinkingURL());
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    const subscription = addEventListener('url', ({ url }) => reportUrl(url));
+    const launchUrl = getLinkingURL();
+    if (launchUrl !== null) reportUrl(launchUrl);
+    return () => subscription.remove();
   },
 };

@@ -41,6 +41,17 @@ describe('by default', () => {
     expect(radio.advertisedBeacon).toBeNull();
   });
 
+  test('a scenario that was deleted before the confirmation is not played', async () => {
+    await openLinks('scenario/start?name=Walk');
+    await services.scenarioStore.deleteScenario(services.scenarioStore.findByName('Walk').id);
+    await expect(handler.confirmCommand()).rejects.toThrow('no scenario named “Walk”');
+  });
+
+  test('a refused link withdraws the question of the previous one', async () => {
+    await openLinks(DOOR_PATH, 'broadcast/begin');
+    expect(handler.pendingCommand).toBeNull();
+  });
+
   test('a stop link needs confirmation too', async () => {
     await services.broadcastCommands.startBeacon(services.door.id);
     await openLinks('broadcast/stop');

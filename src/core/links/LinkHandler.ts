@@ -39,9 +39,12 @@ export class LinkHandler {
   private async handleLink(url: string): Promise<void> {
     // A link can be delivered before the app is in the foreground, where the radio would refuse it.
     await this.waitForForeground();
-    const command = createLinkCommand(parseLink(url), this.services);
-    if (this.services.settings.value.allowAutomationLinks) await command.run();
-    else this.setPendingCommand(command);
+    this.dismissCommand();
+    const link = parseLink(url);
+    const command = createLinkCommand(link, this.services);
+    if (this.services.settings.value.allowAutomationLinks) return command.run();
+    // Resolved again on confirmation, since the beacon or scenario can be edited or deleted meanwhile.
+    this.setPendingCommand({ ...command, run: () => createLinkCommand(link, this.services).run() });
   }
 
   private waitForForeground(): Promise<void> {
