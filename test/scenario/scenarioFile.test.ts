@@ -62,6 +62,7 @@ test.each([
   ],
   [{ seconds: 5, beacon: DOOR, rampTo: 0 }, 'Step 2, rampTo is 0.'],
   [{ seconds: 5, rampTo: -70 }, 'Step 2 has "rampTo" but no "beacon".'],
+  [{ seconds: 5, beacon: { ...DOOR, rampTo: -70 } }, 'Step 2, beacon.rampTo is -70. Put it beside'],
   [{ seconds: 5, becon: DOOR }, 'Step 2 has the unknown field "becon".'],
   [{ seconds: 5, ...DOOR }, 'Step 2 has the unknown field "label".'],
   [{ seconds: 5, beacon: DOOR, ramp_to: -70 }, 'Step 2 has the unknown field "ramp_to".'],
@@ -76,6 +77,7 @@ test.each([
   [{ repeat: 0 }, 'repeat is 0.'],
   [{ repeat: 'always' }, 'repeat is "always".'],
   [{ repeats: 3 }, 'unknown field "repeats"'],
+  [{ loop: true }, 'unknown field "loop"'],
   [{ steps: [] }, 'It has no steps.'],
   [{ version: 2 }, 'newer version'],
 ])('a file with %j is refused', (content, expectedDetail) => {

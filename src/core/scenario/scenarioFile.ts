@@ -35,9 +35,14 @@ const fileSchema = z.object({
 
 const stepSchema = z.object({
   seconds: stepSecondsSchema,
-  beacon: stepBeaconSchema.nullish(),
+  // A misplaced `rampTo` would otherwise be dropped, and the step would play at a steady power.
+  beacon: stepBeaconSchema
+    .extend({ rampTo: z.never('Put it beside "beacon", not inside it').optional() })
+    .nullish(),
   rampTo: measuredPowerSchema.nullish(),
 });
+
+const repeatLikeSchema = repeatSchema.or(z.literal(true));
 
 const FILE_KEYS = ['format', 'version', ...Object.keys(fileSchema.shape)];
 const STEP_KEYS = Object.keys(stepSchema.shape);
@@ -59,11 +64,11 @@ function assertKnownStepKeys(value: unknown, location: string): void {
   );
 }
 
-/** Other top-level keys are ignored, unless one holds what the missing `repeat` would hold. */
+/** Other top-level keys are ignored, unless one could be a misnamed `repeat`, such as `"loop": true`. */
 function assertNoMisspeltRepeat(document: Record<string, unknown>): void {
   if (document.repeat !== undefined) return;
   const suspectKey = Object.keys(document).find(
-    (key) => !FILE_KEYS.includes(key) && repeatSchema.safeParse(document[key]).success,
+    (key) => !FILE_KEYS.includes(key) && repeatLikeSchema.safeParse(document[key]).success,
   );
   if (suspectKey === undefined) return;
   throw createRejection(
