@@ -37,6 +37,11 @@ function openPermissionPrompt() {
   return closePrompt;
 }
 
+function getPause() {
+  const { interruption, elapsedMs } = player.playback.pause;
+  return { reason: interruption.reason, elapsedMs };
+}
+
 function getNoticeMessages() {
   return services.notices.items.map(({ message }) => message);
 }
@@ -179,8 +184,16 @@ describe.each([
     services.lifecycle.setForeground(false);
     services.lifecycle.setForeground(true);
     await vi.advanceTimersByTimeAsync(60_000);
-    expect(player.playback.pause).toEqual({ reason: 'The app went to the background', elapsedMs });
+    expect(getPause()).toEqual({ reason: 'The app went to the background', elapsedMs });
     expect(radio.advertisedBeacon).toBeNull();
+  });
+
+  test('the reason for a pause is logged', async () => {
+    await playFor(elapsedMs);
+    services.lifecycle.setForeground(false);
+    expect(services.log.events.map(({ message }) => message)).toContain(
+      'Walk · Paused. The app went to the background',
+    );
   });
 
   test('Bluetooth off pauses, and Bluetooth on does not resume', async () => {
@@ -188,7 +201,7 @@ describe.each([
     radio.setStatus({ bluetooth: 'off' });
     radio.setStatus({ bluetooth: 'on' });
     await vi.advanceTimersByTimeAsync(60_000);
-    expect(player.playback.pause).toEqual({ reason: 'Bluetooth is off', elapsedMs });
+    expect(getPause()).toEqual({ reason: 'Bluetooth is off', elapsedMs });
     expect(radio.advertisedBeacon).toBeNull();
   });
 
@@ -228,14 +241,14 @@ describe('radio failures', () => {
     await playFor(15_000);
     radio.advertiseError = new UserError('Too many advertisers');
     await vi.advanceTimersByTimeAsync(60_000);
-    expect(player.playback.pause).toEqual({ reason: 'Too many advertisers', elapsedMs: 30_000 });
+    expect(getPause()).toEqual({ reason: 'Too many advertisers', elapsedMs: 30_000 });
     expect(getNoticeMessages()).toEqual(['Too many advertisers']);
   });
 
   test('a lost advertisement pauses with its reason', async () => {
     await playFor(1_000);
     radio.dropAdvertisement(new UserError('The adapter was reset'));
-    expect(player.playback.pause.reason).toBe('The adapter was reset');
+    expect(getPause().reason).toBe('The adapter was reset');
   });
 
   test('a pause that cannot stop the radio does not claim to be paused', async () => {

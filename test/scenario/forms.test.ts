@@ -5,7 +5,8 @@ import { DOOR } from './support';
 
 const VALUES = {
   ...formatBeaconValues(DOOR),
-  kind: 'ramp',
+  kind: 'beacon',
+  powerMode: 'ramp',
   rampTo: '−70',
   seconds: '5',
   stepNumber: '1',

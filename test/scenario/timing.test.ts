@@ -13,12 +13,12 @@ function createSequence(stepCount, seconds) {
 }
 
 /** Plays to the end, and returns each advertisement with the time at which the radio confirmed it. */
-async function recordAir(scenario, { latencyMs = 0, timerDelayMs = 0 } = {}) {
+async function recordAdvertisements(scenario, { latencyMs = 0, timerDelayMs = 0 } = {}) {
   const clock = {
     ...systemClock,
     setTimeout: (callback, delayMs) => systemClock.setTimeout(callback, delayMs + timerDelayMs),
   };
-  const { radio, scenarioPlayer, log } = await createServices({ clock });
+  const { radio, scenarioPlayer, log, notices } = await createServices({ clock });
   const advertisements = [];
   const advertise = radio.advertise.bind(radio);
   const startMs = performance.now();
@@ -29,7 +29,7 @@ async function recordAir(scenario, { latencyMs = 0, timerDelayMs = 0 } = {}) {
   };
   await scenarioPlayer.play('id', { ...WALK, ...scenario });
   while (scenarioPlayer.playback) await vi.advanceTimersByTimeAsync(60_000);
-  return { advertisements, log };
+  return { advertisements, log, notices };
 }
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   { latencyMs: 400, timerDelayMs: 15 },
 ])('1,000 steps played twice do not drift with %o', async ({ latencyMs, timerDelayMs }) => {
   const scenario = { steps: createSequence(1000, 1.1), repeat: 2 };
-  const { advertisements } = await recordAir(scenario, { latencyMs, timerDelayMs });
+  const { advertisements } = await recordAdvertisements(scenario, { latencyMs, timerDelayMs });
 
   expect(advertisements.map(({ minor, atMs }) => [minor, atMs])).toEqual(
     Array.from({ length: 2000 }, (_, index) => [
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('a radio slower than a step logs the missed step and keeps the schedule', async () => {
-  const { advertisements, log } = await recordAir(
+  const { advertisements, log } = await recordAdvertisements(
     { steps: createSequence(3, 1) },
     { latencyMs: 2200 },
   );
@@ -59,9 +59,18 @@ test('a radio slower than a step logs the missed step and keeps the schedule', a
 });
 
 test('a missed last step is logged too', async () => {
-  const { log } = await recordAir({ steps: createSequence(2, 1) }, { latencyMs: 2200 });
+  const { log } = await recordAdvertisements({ steps: createSequence(2, 1) }, { latencyMs: 2200 });
 
   expect(log.events.find(({ type }) => type === 'error').message).toContain('Step 2 was missed');
+});
+
+test('a missed step is still shown when the scenario has finished', async () => {
+  const { notices } = await recordAdvertisements(
+    { steps: createSequence(3, 1) },
+    { latencyMs: 2200 },
+  );
+
+  expect(notices.items[0]).toMatchObject({ tone: 'error', message: 'Step 2 was missed' });
 });
 
 test('a change of the wall clock does not move a step', async () => {
@@ -74,7 +83,7 @@ test('a change of the wall clock does not move a step', async () => {
 });
 
 test('a ramp holds each power for an equal time, including its end value', async () => {
-  const { advertisements } = await recordAir({
+  const { advertisements } = await recordAdvertisements({
     steps: [{ seconds: 8, beacon: DOOR, rampTo: -62 }],
   });
 
@@ -87,7 +96,9 @@ test('a ramp holds each power for an equal time, including its end value', async
 });
 
 test('a ramp is logged as one step', async () => {
-  const { log } = await recordAir({ steps: [{ seconds: 8, beacon: DOOR, rampTo: -62 }] });
+  const { log } = await recordAdvertisements({
+    steps: [{ seconds: 8, beacon: DOOR, rampTo: -62 }],
+  });
 
   expect(log.events.filter(({ type }) => type === 'scenario_step')).toHaveLength(1);
 });

@@ -43,6 +43,26 @@ test('a pause that the user did not ask for shows its reason and offers Resume',
   expect(screen.getByRole('button', { name: 'Resume scenario' })).toBeVisible();
 });
 
+test('the bar stops saying that Bluetooth is off once it is on', async () => {
+  const { radio } = await renderScenario();
+  await pressControl('button', 'Play');
+  await act(async () => radio.setStatus({ bluetooth: 'off' }));
+  await act(async () => radio.setStatus({ bluetooth: 'on' }));
+
+  expect(screen.getByRole('alert', { name: 'Bluetooth is on again' })).toBeVisible();
+});
+
+test('a ramp survives a switch to silence and back', async () => {
+  const { getScenario } = await renderScenario('/steps/1');
+  await pressControl('radio', 'Ramp');
+  await typeText('Ramp to', '-70');
+  await pressControl('radio', 'Silence');
+  await pressControl('radio', 'Beacon');
+  await pressControl('button', 'Save');
+
+  expect(getScenario().steps[0].rampTo).toBe(-70);
+});
+
 test('a new step takes a saved beacon and a position', async () => {
   const { getScenario } = await renderScenario('/steps/new');
   await pressControl('button', 'Use a saved beacon');
@@ -105,4 +125,14 @@ test('"Copy link" copies the link that plays the scenario', async () => {
   await pressControl('button', 'Copy link');
 
   expect(setStringAsync).toHaveBeenCalledWith('blebeacon://scenario/start?name=Walk');
+});
+
+test('"Allow automation links" runs a link without confirmation', async () => {
+  const app = await createLobbyApp();
+  await app.scenarioStore.addScenario(WALK);
+  await renderApp(app, '/settings');
+  await pressControl('switch', /^Allow automation links/);
+  await act(async () => app.linkSource.openLink('blebeacon://scenario/start?name=Walk'));
+
+  expect(app.radio.advertisedBeacon).toMatchObject({ major: 1, minor: 7 });
 });

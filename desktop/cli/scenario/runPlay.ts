@@ -1,6 +1,6 @@
-import { UserError } from '../../../src/core/common/errors';
+import { describeError, UserError } from '../../../src/core/common/errors';
 import {
-  describeMissedSteps,
+  createMissedStepError,
   describeScenario,
   describeStepStart,
 } from '../../../src/core/scenario/describe';
@@ -26,13 +26,15 @@ function printEvent(
   event: PlaybackEvent,
   { json }: PlayOptions,
 ): void {
-  if (event.type === 'steps-missed') stderr.write(`${describeMissedSteps(event.firstMissed)}\n`);
+  if (event.type === 'steps-missed') {
+    stderr.write(`${describeError(createMissedStepError(event.firstMissed))}\n`);
+  }
   if (event.type !== 'step-started') return;
   if (json) stdout.write(`${formatStepLine(event, clock.getEpochMs())}\n`);
   else stderr.write(`${describeStepStart(event)}\n`);
 }
 
-/** Resolves with true if the scenario ran to its end. A command cannot be resumed, so a pause is a failure. */
+/** Resolves with whether the scenario finished. An interruption rejects, since nobody can resume. */
 function playToEnd(
   player: ScenarioPlayer,
   scenario: Scenario,

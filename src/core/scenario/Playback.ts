@@ -1,6 +1,12 @@
-import type { Broadcast } from '../broadcast/Broadcaster';
+import type { Broadcast, Interruption } from '../broadcast/Broadcaster';
 import type { Scenario } from './model';
 import type { ScheduledStep, Timeline } from './Timeline';
+
+export interface Pause {
+  /** Null for a pause that the user requested. */
+  readonly interruption: Omit<Interruption, 'broadcast'> | null;
+  readonly elapsedMs: number;
+}
 
 export interface Playback {
   readonly scenarioId: string;
@@ -8,8 +14,8 @@ export interface Playback {
   readonly scenario: Scenario;
   readonly timeline: Timeline;
   readonly current: ScheduledStep;
-  /** Null while playing. `reason` is null for a pause that the user requested. */
-  readonly pause: { readonly reason: string | null; readonly elapsedMs: number } | null;
+  /** Null while playing. */
+  readonly pause: Pause | null;
 }
 
 export interface StepStart {
@@ -24,7 +30,7 @@ export type PlaybackEvent =
   /** The radio or the process stalled for longer than one or more steps lasted. */
   | { readonly type: 'steps-missed'; readonly firstMissed: ScheduledStep }
   | { readonly type: 'broadcast-replaced'; readonly broadcast: Broadcast }
-  | { readonly type: 'interrupted'; readonly reason: string }
+  | { readonly type: 'interrupted'; readonly reason: string; readonly scenario: Scenario }
   | { readonly type: 'failed'; readonly error: unknown }
   | {
       readonly type: 'ended';

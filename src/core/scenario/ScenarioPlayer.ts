@@ -10,7 +10,7 @@ import type { RadioAccess } from '../radio/RadioAccess';
 import { isRadioSuspended } from '../radio/radioCalls';
 import type { AppLifecycle } from '../system/AppLifecycle';
 import type { Scenario } from './model';
-import type { Playback, PlaybackEvent } from './Playback';
+import type { Pause, Playback, PlaybackEvent } from './Playback';
 import { StepScheduler } from './StepScheduler';
 import { Timeline, type ScheduledStep } from './Timeline';
 
@@ -34,7 +34,7 @@ export class ScenarioPlayer {
   private readonly events = new Emitter<PlaybackEvent>();
   /** Non-null exactly while playing. */
   private scheduler: StepScheduler | null = null;
-  /** Rises with each state change, so that a command that awaited a prompt can tell it is stale. */
+  /** Incremented on each state change, which invalidates a command that is awaiting a prompt. */
   private generation = 0;
   /** The end of the last step that was reported or skipped. */
   private reportedUntilMs = 0;
@@ -50,16 +50,17 @@ export class ScenarioPlayer {
       setPlayback: action,
     });
 
-    broadcaster.onInterruption(({ reason }) => this.pauseClock(reason));
+    broadcaster.onInterruption(({ cause, reason }) => this.pauseClock({ cause, reason }));
     // The broadcaster reports no interruption during silence, so its causes are observed too.
     reaction(
       () => findBluetoothBlocker(access.status),
       (blocker) => {
-        if (blocker) this.pauseClock(BLOCKER_TITLES[blocker]);
+        if (blocker) this.pauseClock({ cause: 'bluetooth', reason: BLOCKER_TITLES[blocker] });
       },
     );
     lifecycle.onForegroundChange(() => {
-      if (isRadioSuspended(radio, lifecycle)) this.pauseClock('The app went to the background');
+      if (!isRadioSuspended(radio, lifecycle)) return;
+      this.pauseClock({ cause: 'background', reason: 'The app went to the background' });
     });
     reaction(
       () => broadcaster.requested?.source,
@@ -155,12 +156,19 @@ export class ScenarioPlayer {
     this.scheduler.advance();
   }
 
-  private pauseClock(reason: string | null): void {
-    if (!this.playback || this.playback.pause) return;
-    const pause = { reason, elapsedMs: this.getElapsedMs() };
+  private pauseClock(interruption: Pause['interruption']): void {
+    const { playback } = this;
+    if (!playback || playback.pause) return;
+    const pause = { interruption, elapsedMs: this.getElapsedMs() };
     this.cancelScheduler();
-    this.setPlayback({ ...this.playback, pause });
-    if (reason !== null) this.events.emit({ type: 'interrupted', reason });
+    this.setPlayback({ ...playback, pause });
+    if (interruption) {
+      this.events.emit({
+        type: 'interrupted',
+        reason: interruption.reason,
+        scenario: playback.scenario,
+      });
+    }
   }
 
   private async end(outcome: 'finished' | 'stopped' | 'replaced'): Promise<void> {
@@ -174,17 +182,16 @@ export class ScenarioPlayer {
   /** Follows requests that other callers make of the broadcaster. */
   private endIfOverridden(): void {
     const { requested } = this.dependencies.broadcaster;
-    if (requested && requested.source.kind !== 'scenario') {
+    if (!requested) {
+      const expectsBeacon =
+        this.scheduler?.isAwaitingRadio === false && this.playback?.current.step.beacon;
+      if (expectsBeacon) void this.end('stopped');
+    } else if (requested.source.kind !== 'scenario') {
       void this.end('replaced');
-      return;
+    } else if (!this.scheduler) {
+      // The radio failed to stop, so "paused" would hide a beacon that is still on the air.
+      this.clearPlayback();
     }
-    if (!this.playback || this.scheduler?.isAwaitingRadio) return;
-
-    const expectsBeacon =
-      this.scheduler !== null && this.playback.current.step.beacon !== undefined;
-    if (expectsBeacon && !requested) void this.end('stopped');
-    // The radio failed to stop, so a pause or a silence would hide a beacon that is on the air.
-    if (!expectsBeacon && requested) this.clearPlayback();
   }
 
   private reportStep({ scenario, timeline }: Playback, scheduled: ScheduledStep): void {
@@ -207,7 +214,7 @@ export class ScenarioPlayer {
   private handleFailure(error: unknown): void {
     this.events.emit({ type: 'failed', error });
     if (this.dependencies.broadcaster.live) this.clearPlayback();
-    else this.pauseClock(describeError(error));
+    else this.pauseClock({ cause: 'radio', reason: describeError(error) });
   }
 
   private async releaseRadio(reason?: string): Promise<void> {

@@ -17,7 +17,7 @@ interface Options {
 }
 
 /**
- * Drives the broadcaster through one uninterrupted stretch of a timeline. Every deadline derives
+ * Drives the broadcaster through one uninterrupted interval of a timeline. Every deadline derives
  * from one origin, so neither a late timer nor a slow radio delays the steps that follow.
  */
 export class StepScheduler {

@@ -1,5 +1,6 @@
 // The wording that the screens, the log and the CLI share.
 import { formatPair } from '../beacon/identity';
+import { UserError } from '../common/errors';
 import { formatCount, formatDbm, formatInteger, formatSigned } from '../common/text';
 import type { Scenario, ScenarioStep } from './model';
 import type { StepStart } from './Playback';
@@ -76,7 +77,8 @@ export function describeStepStart({ scenario, scheduled }: StepStart): string {
   return `${describePosition(scenario, scheduled)}: ${describeStep(scheduled.step)}`;
 }
 
-export function describeMissedSteps(firstMissed: ScheduledStep): string {
-  const stepNumber = formatInteger(firstMissed.stepIndex + 1);
-  return `Step ${stepNumber} was missed, because this device or its radio stalled. The scenario jumped ahead to keep its schedule.`;
+export function createMissedStepError({ stepIndex }: ScheduledStep): UserError {
+  return new UserError(`Step ${formatInteger(stepIndex + 1)} was missed`, {
+    detail: 'This device or its radio stalled, so the scenario jumped ahead to keep its schedule.',
+  });
 }

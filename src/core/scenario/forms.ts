@@ -78,13 +78,15 @@ const hiddenFields = {
   major: z.string(),
   minor: z.string(),
   measuredPower: z.string(),
+  powerMode: z.enum(['steady', 'ramp']),
   rampTo: z.string(),
 };
 
 type BeaconFormValues = Record<keyof typeof beaconFields, string>;
 
 export interface StepFormValues extends BeaconFormValues {
-  kind: 'beacon' | 'ramp' | 'silence';
+  kind: 'beacon' | 'silence';
+  powerMode: 'steady' | 'ramp';
   rampTo: string;
   seconds: string;
   stepNumber: string;
@@ -103,15 +105,14 @@ export function createStepFormSchema(
     seconds: fromDecimalText(stepSecondsSchema),
     stepNumber: fromIntegerText(createIntegerSchema(1, maxStepNumber)),
   });
+  const beaconSchema = baseSchema.extend({ kind: z.literal('beacon'), ...beaconFields });
   return z
     .discriminatedUnion('kind', [
       baseSchema.extend({ kind: z.literal('silence') }),
-      baseSchema.extend({ kind: z.literal('beacon'), ...beaconFields }),
-      baseSchema.extend({
-        kind: z.literal('ramp'),
-        ...beaconFields,
-        rampTo: beaconFields.measuredPower,
-      }),
+      z.discriminatedUnion('powerMode', [
+        beaconSchema.extend({ powerMode: z.literal('steady') }),
+        beaconSchema.extend({ powerMode: z.literal('ramp'), rampTo: beaconFields.measuredPower }),
+      ]),
     ])
     .transform((values): StepFormOutput => {
       const { seconds, stepNumber } = values;
@@ -121,7 +122,7 @@ export function createStepFormSchema(
       const step = { seconds, beacon: { label, proximityUuid, major, minor, measuredPower } };
       return {
         stepIndex,
-        step: values.kind === 'ramp' ? { ...step, rampTo: values.rampTo } : step,
+        step: values.powerMode === 'ramp' ? { ...step, rampTo: values.rampTo } : step,
       };
     });
 }

@@ -29,7 +29,7 @@ export const repeatSchema = z.custom<Repeat>(
 
 export const stepBeaconSchema = beaconInputSchema.extend({ proximityUuid: uuidSchema });
 
-export type Repeat = number | 'forever';
+type Repeat = number | 'forever';
 
 /** A copy of a beacon's fields, so that a scenario outlives the group that it was made from. */
 export type StepBeacon = Readonly<z.output<typeof stepBeaconSchema>>;

@@ -1,6 +1,7 @@
 import { showReplacedNotice } from '../broadcast/BroadcastCommands';
+import { describeError } from '../common/errors';
 import type { CoreServices } from '../createCoreServices';
-import { describeMissedSteps, describeStepStart } from './describe';
+import { createMissedStepError, describeStepStart } from './describe';
 import type { PlaybackEvent } from './Playback';
 
 /** Writes an event of the player to the session log, or shows it as a notice. */
@@ -16,8 +17,16 @@ export function reportPlaybackEvent(event: PlaybackEvent, { log, notices }: Core
         message: `${event.scenario.name} · ${describeStepStart(event)}`,
       });
     }
-    case 'steps-missed':
-      return log.addEvent({ type: 'error', message: describeMissedSteps(event.firstMissed) });
+    case 'steps-missed': {
+      const error = createMissedStepError(event.firstMissed);
+      log.addEvent({ type: 'error', message: describeError(error) });
+      return notices.showError(error);
+    }
+    case 'interrupted':
+      return log.addEvent({
+        type: 'scenario_step',
+        message: `${event.scenario.name} · Paused. ${event.reason}`,
+      });
     case 'broadcast-replaced':
       return showReplacedNotice(notices, event.broadcast);
     case 'failed':

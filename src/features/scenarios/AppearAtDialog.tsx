@@ -18,7 +18,7 @@ function formatMetres(distanceM: number): string {
 
 function ResultDisplay({ result }: { readonly result: AppearAtResult }): ReactNode {
   const { measuredPower, distanceM, isReachable, minDistanceM, maxDistanceM } = result;
-  const outcome = `${isReachable ? 'Appears at about' : 'Out of reach. The nearest is'} ${formatMetres(distanceM)}`;
+  const outcome = `${isReachable ? 'Appears at about' : 'Out of reach. The limit is'} ${formatMetres(distanceM)}`;
   useAnnouncement(outcome);
   return (
     <>

@@ -6,11 +6,11 @@ import { AppearAtDialog } from './AppearAtDialog';
 
 interface Props {
   readonly onApply: (measuredPower: number) => void;
-  /** Tells two of these buttons on one screen apart. It must start with "Appear at". */
+  /** Distinguishes two of these buttons on one screen. It must start with "Appear at". */
   readonly accessibilityLabel?: string;
 }
 
-/** Stands beside a measured power field, and fills it from a distance. */
+/** Opens a dialog that computes a measured power from a distance. */
 export function AppearAtField({ onApply, accessibilityLabel }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -1,11 +1,10 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { Button, IconButton, Row } from '../../ui';
+import { Button, IconButton, Row, StopIcon } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 
@@ -21,7 +20,7 @@ export const PlaybackControls = observer(function PlaybackControls({
       ? { label: 'Pause', name: 'Pause scenario', icon: Pause, command: () => player.pause() }
       : { label: 'Resume', name: 'Resume scenario', icon: Play, command: () => player.resume() },
     { label: 'Skip', name: 'Skip step', icon: SkipForward, command: () => player.skipStep() },
-    { label: 'Stop', name: 'Stop scenario', icon: Square, command: () => player.stop() },
+    { label: 'Stop', name: 'Stop scenario', icon: StopIcon, command: () => player.stop() },
   ];
   // Keyed by index, so that the keyboard focus stays when Pause becomes Resume.
   return (

@@ -22,7 +22,7 @@ function Preview({ scenario }: { readonly scenario: Scenario }): ReactNode {
       </Text>
       <TimelineChart timeline={timeline} progress={null} />
       <Text variant="caption" color="textSecondary">
-        A taller step appears nearer. Flat is silence.
+        A taller step appears nearer. A gap is silence.
       </Text>
     </Column>
   );

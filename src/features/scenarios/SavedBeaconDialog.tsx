@@ -34,12 +34,7 @@ export const SavedBeaconDialog = observer(function SavedBeaconDialog({
       actions={<Button label="Cancel" onPress={onClose} />}
     >
       <View style={styles.search}>
-        <TextField
-          label="Search"
-
-          value={query}
-          onChangeText={setQuery}
-        />
+        <TextField label="Search" value={query} onChangeText={setQuery} />
       </View>
       <VirtualList
         items={matches}

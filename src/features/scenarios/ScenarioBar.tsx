@@ -13,11 +13,14 @@ import { useElapsedMs } from './useElapsedMs';
 
 /** The content of the on-air bar while a scenario is playing or paused. */
 export const ScenarioBar = observer(function ScenarioBar(): ReactNode {
-  const { broadcaster, scenarioPlayer } = useServices();
+  const { access, broadcaster, scenarioPlayer } = useServices();
   const { playback } = scenarioPlayer;
   const elapsedMs = useElapsedMs(playback);
   const isCompact = useIsCompact();
-  const pauseReason = playback?.pause?.reason;
+  const interruption = playback?.pause?.interruption;
+  const hasBluetoothReturned =
+    interruption?.cause === 'bluetooth' && access.getBlocker('broadcast') === null;
+  const pauseReason = hasBluetoothReturned ? 'Bluetooth is on again' : interruption?.reason;
   useAnnouncement(
     playback &&
       `${playback.scenario.name} is ${playback.pause ? 'paused' : 'playing'}. ${pauseReason ?? ''}`,
@@ -42,7 +45,8 @@ export const ScenarioBar = observer(function ScenarioBar(): ReactNode {
             </Text>
           ) : (
             <Column gap="none" fill>
-              <Text variant="bodyStrong">
+              {/* One line, so that a change of step does not move the controls above the bar. */}
+              <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
                 <Text variant="legend" color={color}>
                   {label}
                 </Text>

@@ -52,10 +52,13 @@ function ScenarioPreview({ scenario, onBack, allowLeave }: PreviewProps): ReactN
           </>
         }
         renderItem={(step, index) => (
-          <ListRow
-            title={`${index + 1}. ${describeStep(step)}`}
-            subtitle={step.beacon?.proximityUuid}
-          />
+          <ListRow title={`${index + 1}. ${describeStep(step)}`}>
+            {step.beacon && (
+              <Text variant="monoCaption" color="textSecondary">
+                {step.beacon.proximityUuid}
+              </Text>
+            )}
+          </ListRow>
         )}
       />
     </Screen>

@@ -5,7 +5,6 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
-import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
@@ -14,16 +13,16 @@ import type { StoredScenario } from '../../core/scenario/ScenarioStore';
 import {
   Badge,
   Button,
-  Column,
   EmptyState,
   IconButton,
   ListRow,
   Screen,
-  Toolbar,
+  StopIcon,
   VirtualList,
 } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
+import { FooterToolbar } from './FooterToolbar';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
 import { TemplateDialog } from './TemplateDialog';
 
@@ -49,7 +48,7 @@ const ScenarioRow = observer(function ScenarioRow({
       control={
         <IconButton
           label={`${isActive ? 'Stop' : 'Play'} ${name}`}
-          icon={isActive ? Square : Play}
+          icon={isActive ? StopIcon : Play}
           disabled={!isActive && steps.length === 0}
           onPress={() => runCommand(() => (isActive ? player.stop() : player.play(id, scenario)))}
         />
@@ -77,23 +76,21 @@ export const ScenarioListScreen = observer(function ScenarioListScreen(): ReactN
         />
       }
       footer={
-        <Column fill>
-          <Toolbar>
-            <Button
-              label="From a group"
-              icon={Layers}
-              grow
-              onPress={() => setIsTemplateDialogOpen(true)}
-            />
-            <Button
-              label="New scenario"
-              icon={Plus}
-              variant="primary"
-              grow
-              onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
-            />
-          </Toolbar>
-        </Column>
+        <FooterToolbar>
+          <Button
+            label="From a group"
+            icon={Layers}
+            grow
+            onPress={() => setIsTemplateDialogOpen(true)}
+          />
+          <Button
+            label="New scenario"
+            icon={Plus}
+            variant="primary"
+            grow
+            onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
+          />
+        </FooterToolbar>
       }
     >
       <VirtualList

@@ -17,7 +17,6 @@ import { createFileName } from '../../core/system/createFileName';
 import {
   Banner,
   Button,
-  Column,
   EmptyState,
   IconButton,
   navigateBack,
@@ -25,7 +24,6 @@ import {
   Screen,
   SectionLabel,
   Text,
-  Toolbar,
   useConfirm,
   useIsCompact,
   VirtualList,
@@ -33,6 +31,7 @@ import {
 import { CopyLinkButton } from '../links/CopyLinkButton';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
+import { FooterToolbar } from './FooterToolbar';
 import { PlayerDisplay } from './PlayerDisplay';
 import { getScenarioHref, getStepHref, SCENARIOS_HREF } from './routes';
 import { ScenarioNotFound } from './ScenarioNotFound';
@@ -119,26 +118,24 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
       scroll={false}
       actions={<HeaderActions scenario={scenario} />}
       footer={
-        <Column fill>
-          <Toolbar>
-            <Button
-              label="Add step"
-              icon={Plus}
-              variant={hasSteps ? 'secondary' : 'primary'}
-              grow
-              disabled={isFull}
-              onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
-            />
-            <Button
-              label={playback ? 'Restart' : 'Play'}
-              icon={playback ? RotateCcw : Play}
-              variant={playback ? 'secondary' : 'primary'}
-              grow
-              disabled={!hasSteps}
-              onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
-            />
-          </Toolbar>
-        </Column>
+        <FooterToolbar>
+          <Button
+            label="Add step"
+            icon={Plus}
+            variant={hasSteps ? 'secondary' : 'primary'}
+            grow
+            disabled={isFull}
+            onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
+          />
+          <Button
+            label={playback ? 'Restart' : 'Play'}
+            icon={playback ? RotateCcw : Play}
+            variant={playback ? 'secondary' : 'primary'}
+            grow
+            disabled={!hasSteps}
+            onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
+          />
+        </FooterToolbar>
       }
     >
       <VirtualList

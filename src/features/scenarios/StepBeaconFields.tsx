@@ -16,7 +16,7 @@ import { SavedBeaconDialog } from './SavedBeaconDialog';
 
 const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
 const POWER_OPTIONS = [
-  { value: 'beacon', label: 'Steady' },
+  { value: 'steady', label: 'Steady' },
   { value: 'ramp', label: 'Ramp' },
 ] as const;
 
@@ -27,7 +27,7 @@ interface Props {
 
 export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Props): ReactNode {
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  const [kind, major, minor] = useWatch({ control, name: ['kind', 'major', 'minor'] });
+  const [powerMode, major, minor] = useWatch({ control, name: ['powerMode', 'major', 'minor'] });
   const fieldProps = { control, onSubmit };
 
   function fillFields(beacon: StepBeacon): void {
@@ -70,8 +70,8 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
           <SegmentedControl
             label="Power over the step"
             options={POWER_OPTIONS}
-            value={kind}
-            onValueChange={(value) => setValue('kind', value, AS_USER_EDIT)}
+            value={powerMode}
+            onValueChange={(value) => setValue('powerMode', value, AS_USER_EDIT)}
           />
           <FormTextField
             {...fieldProps}
@@ -83,7 +83,7 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
           <AppearAtField
             onApply={(power) => setValue('measuredPower', String(power), AS_USER_EDIT)}
           />
-          {kind === 'ramp' && (
+          {powerMode === 'ramp' && (
             <>
               <FormTextField
                 {...fieldProps}

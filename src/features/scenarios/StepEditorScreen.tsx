@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 
 import {
   createStepFormSchema,
   formatBeaconValues,
   type StepFormValues,
 } from '../../core/scenario/forms';
-import type { ScenarioStep } from '../../core/scenario/model';
 import type { StoredScenario } from '../../core/scenario/ScenarioStore';
 import {
   Button,
@@ -32,18 +31,14 @@ const KIND_OPTIONS = [
   { value: 'silence', label: 'Silence' },
 ] as const;
 
-function getStepKind({ beacon, rampTo }: ScenarioStep): StepFormValues['kind'] {
-  if (!beacon) return 'silence';
-  return rampTo === undefined ? 'beacon' : 'ramp';
-}
-
 /** A step without a beacon of its own starts from the scenario's last one. */
 function createDefaultValues({ steps }: StoredScenario, stepIndex: number): StepFormValues {
   const step = steps[stepIndex];
   const lastBeacon = steps.flatMap(({ beacon }) => beacon ?? []).pop();
   return {
     ...formatBeaconValues(step?.beacon ?? lastBeacon),
-    kind: step ? getStepKind(step) : 'beacon',
+    kind: step && !step.beacon ? 'silence' : 'beacon',
+    powerMode: step?.rampTo === undefined ? 'steady' : 'ramp',
     rampTo: String(step?.rampTo ?? ''),
     seconds: String(step?.seconds ?? DEFAULT_SECONDS),
     stepNumber: String(stepIndex + 1),
@@ -67,7 +62,7 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
     defaultValues: createDefaultValues(scenario, initialIndex),
   });
   const { control, formState } = form;
-  const isSilence = useWatch({ control, name: 'kind' }) === 'silence';
+  const { field: kind } = useController({ control, name: 'kind' });
   const allowLeave = useUnsavedChangesGuard(formState.isDirty);
   const backHref = getScenarioHref(scenario.id);
 
@@ -79,11 +74,6 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
     navigateBack(backHref);
   });
   const onSubmit = (): void => runCommand(saveStep);
-
-  function selectKind(kind: 'beacon' | 'silence'): void {
-    // Choosing "Beacon" again must not turn a ramp into a steady step.
-    if (isSilence || kind === 'silence') form.setValue('kind', kind, { shouldDirty: true });
-  }
 
   return (
     <Screen
@@ -103,8 +93,8 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
         <SegmentedControl
           label="Kind of step"
           options={KIND_OPTIONS}
-          value={isSilence ? 'silence' : 'beacon'}
-          onValueChange={selectKind}
+          value={kind.value}
+          onValueChange={kind.onChange}
         />
         <FieldPair>
           <FormTextField
@@ -125,7 +115,7 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
           />
         </FieldPair>
       </Panel>
-      {!isSilence && <StepBeaconFields form={form} onSubmit={onSubmit} />}
+      {kind.value === 'beacon' && <StepBeaconFields form={form} onSubmit={onSubmit} />}
     </Screen>
   );
 }

@@ -26,7 +26,12 @@ export function getPlaybackStatus(
     return { label: 'On air', icon: Radio, color: 'accent', title: describeBroadcast(live) };
   const title = getStepTitle(current.step);
   if (pause)
-    return { label: 'Paused', icon: CirclePause, color: pause.reason ? 'warning' : 'text', title };
+    return {
+      label: 'Paused',
+      icon: CirclePause,
+      color: pause.interruption ? 'warning' : 'text',
+      title,
+    };
   if (current.step.beacon)
     return { label: 'Starting', icon: Hourglass, color: 'textSecondary', title };
   return { label: 'Off air', icon: CircleOff, color: 'textSecondary', title };
