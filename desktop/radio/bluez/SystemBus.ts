@@ -8,7 +8,7 @@ const CALL_TIMEOUT_MS = 8_000;
 const SIGNAL_MESSAGE_TYPE = 4;
 
 /** dbus-native's form of a received variant. */
-export type Variant = readonly [signatureTree: unknown, values: readonly [unknown]];
+type Variant = readonly [signatureTree: unknown, values: readonly [unknown]];
 /** dbus-native's form of a received dictionary of variants. */
 export type VariantEntries<Key = string> = readonly (readonly [Key, Variant])[];
 
