@@ -49,7 +49,7 @@ export function Chip({
       style={[
         styles.chip,
         selected && styles.selected,
-        grow && { flexGrow: 1, minWidth: SEGMENT_WIDTH * fontScale },
+        grow && { flexGrow: 1, flexBasis: SEGMENT_WIDTH * fontScale },
       ]}
     >
       {visibleIcon && <Icon icon={visibleIcon} size={16} color={color} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Column, Row } from './Flex';
+import { useIsCompact } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme/metrics';
 import { TONE_COLORS, type Tone } from './theme/palettes';
@@ -38,10 +39,11 @@ interface Props {
 export function EmptyState(props: Props): ReactNode {
   const { icon: Glyph, title, description, tone = 'accent', headingLevel = 2, children } = props;
   const colors = useColors();
+  const isCompact = useIsCompact();
   const traceColor = colors[TONE_COLORS[tone].foreground];
   return (
     <Column align="center" justify="center" style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
+      <View aria-hidden style={isCompact ? styles.hidden : styles.illustration}>
         <Svg width={WIDTH} height={HEIGHT}>
           <Rect
             x={0.5}
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xl,
     paddingHorizontal: SPACE.sm,
   },
+  hidden: { display: 'none' },
   illustration: { marginBottom: SPACE.md },
   icon: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   centered: { flexShrink: 0, textAlign: 'center' },

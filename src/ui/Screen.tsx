@@ -39,6 +39,8 @@ export function Screen(props: Props): ReactNode {
   const onBack = props.onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   const styles = useStyles();
   const isCompact = useIsCompact();
+  // With large text, fixed buttons would leave the content almost no height.
+  const isFooterScrolled = isCompact && scroll;
   const isWide = useIsWide();
   const [isScrolled, setIsScrolled] = useState(false);
   const isListPane = useContext(IsListPaneContext);
@@ -73,12 +75,13 @@ export function Screen(props: Props): ReactNode {
         {scroll ? (
           <ScrollArea contentContainerStyle={[styles.column, styles.content]}>
             {children}
+            {isFooterScrolled && footer && <Row wrap>{footer}</Row>}
           </ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
       </ScrollListenerContext>
-      {footer && (
+      {footer && !isFooterScrolled && (
         <View style={styles.footer}>
           <View style={[styles.column, styles.footerContent]}>
             <Row wrap justify="flex-end" style={isWide && !isListPane && styles.wideFooterButtons}>

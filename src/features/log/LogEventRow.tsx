@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getUuidPrefix } from '../../core/beacon/identity';
 import type { LogEvent } from '../../core/log/LogEvent';
 import { Badge, createStyles, Icon, Row, SPACE, Text, useIsCompact } from '../../ui';
-import { EVENT_TYPE_STYLES } from './eventTypes';
+import { EVENT_TYPE_STYLES, formatEventType } from './eventTypes';
 import { formatDate, formatEventTime } from './formatTime';
 
 interface Props {
@@ -27,9 +27,9 @@ export const LogEventRow = memo(function LogEventRow({
     <View accessible testID="log-event" style={[styles.row, isLinked && styles.linked]}>
       <Row wrap justify="space-between" style={styles.legend}>
         <Row>
-          {!isCompact && <Icon icon={icon} size={15} color={color} />}
+          <Icon icon={icon} size={15} color={color} />
           <Text variant="monoCaption" color={color}>
-            {event.type}
+            {formatEventType(event.type, isCompact)}
           </Text>
         </Row>
         <Text variant="monoCaption" color="textSecondary">

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { formatCount, formatInteger } from '../../core/common/text';
 import { LOG_EVENT_TYPES, type LogEvent, type LogEventType } from '../../core/log/LogEvent';
-import { Button, Checkbox, Dialog, Panel, Text } from '../../ui';
+import { Button, Checkbox, Dialog, Panel, Text, useIsCompact } from '../../ui';
+import { formatEventType } from './eventTypes';
 
 interface Props {
   readonly events: readonly LogEvent[];
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function TypeFilterButton({ events, selectedTypes, onChange }: Props): ReactNode {
+  const isCompact = useIsCompact();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
 
@@ -22,12 +24,14 @@ export function TypeFilterButton({ events, selectedTypes, onChange }: Props): Re
     return (
       <Checkbox
         key={type}
-        label={type}
+        label={formatEventType(type, isCompact)}
         accessibilityLabel={`${type}, ${formatCount(eventCount, 'event')}`}
         trailing={
-          <Text variant="monoCaption" color="textSecondary">
-            {formatInteger(eventCount)}
-          </Text>
+          !isCompact && (
+            <Text variant="monoCaption" color="textSecondary">
+              {formatInteger(eventCount)}
+            </Text>
+          )
         }
         value={selectedTypes.includes(type)}
         onValueChange={(isSelected) => onChange(isSelected ? [...otherTypes, type] : otherTypes)}

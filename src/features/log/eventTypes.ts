@@ -27,3 +27,8 @@ export const EVENT_TYPE_STYLES: Record<LogEventType, { icon: LucideIcon; color: 
   region_exit: { icon: LogOut, color: 'textSecondary' },
   error: { icon: CircleAlert, color: 'danger' },
 };
+
+/** A zero-width space lets large text wrap at the underscore instead of inside a word. */
+export function formatEventType(type: LogEventType, isCompact: boolean): string {
+  return isCompact ? type.replace('_', '_\u200B') : type;
+}
