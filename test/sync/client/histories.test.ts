@@ -1,4 +1,4 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { checkRandomHistories } from '../support/randomHistories';
 
