@@ -10,6 +10,9 @@ import {
   type RpcSocket,
 } from '../../src/platform/desktop/socketRpc';
 
+/** The minimum time between packet messages, each of which costs the page main-thread time. */
+export const PACKET_BATCH_INTERVAL_MS = 50;
+
 const beaconSchema = z.object({
   uuid: uuidSchema,
   major: identifierSchema,
@@ -48,13 +51,19 @@ export function serveRadio(radio: Radio, socket: RpcSocket): void {
   }
 
   function createScanListener(scanId: number): ScanListener {
-    // The packets of one event loop iteration share a message.
     const pendingPackets: Packet[] = [];
-    const sendPackets = (): void =>
+    let nextBatchMs = 0;
+
+    function sendPackets(): void {
+      nextBatchMs = performance.now() + PACKET_BATCH_INTERVAL_MS;
       sendEvent('onPackets', scanId, encodePacketBatch(pendingPackets.splice(0)));
+    }
+
     return {
       onPacket: (packet) => {
-        if (pendingPackets.length === 0) setImmediate(sendPackets);
+        if (pendingPackets.length === 0) {
+          setTimeout(sendPackets, Math.max(0, nextBatchMs - performance.now()));
+        }
         pendingPackets.push(packet);
       },
       onRangedBeacon: (beacon) => sendEvent('onRangedBeacon', scanId, beacon),

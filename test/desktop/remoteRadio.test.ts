@@ -1,7 +1,9 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
+import { PACKET_BATCH_INTERVAL_MS } from '../../desktop/host/serveRadio';
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
 import { UserError } from '../../src/core/common/errors';
 import { describeRadioContract } from '../contracts/radioContract';
@@ -25,8 +27,8 @@ describeRadioContract('RemoteRadio through the desktop host', async () => {
       const beacon = senderHost.radio.advertisedBeacon;
       const packet = beacon && { data: encodeAdvertisement(beacon), rssi: -65, address: null };
       if (packet) receiverHost.radio.scanListener?.onPacket(packet);
-      // The host sends packets from an immediate, and a reply arrives after every earlier event.
-      await new Promise(setImmediate);
+      await sleep(2 * PACKET_BATCH_INTERVAL_MS);
+      // A reply arrives after every earlier event.
       await Promise.all([sender.getStatus(), receiver.getStatus()]);
     },
     async dispose() {
