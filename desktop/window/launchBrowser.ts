@@ -9,6 +9,8 @@ import { writePrivateFile } from '../system/writePrivateFile';
 const BROWSER_FLAGS = [
   '--no-first-run',
   '--no-default-browser-check',
+  // Exempts the saved data from eviction when the disk runs low.
+  '--unlimited-storage',
   // Scenarios and the stale timeout run on the page's timers, also while the window is hidden.
   '--disable-background-timer-throttling',
   '--disable-backgrounding-occluded-windows',
