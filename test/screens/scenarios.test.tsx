@@ -85,6 +85,15 @@ test('"Appear at" sets the end of a ramp', async () => {
   expect(getScenario().steps[0]).toMatchObject({ beacon: DOOR, rampTo: -79 });
 });
 
+test('"Appear at" refuses a distance that is out of reach, and names the range', async () => {
+  await renderScenario('/steps/1');
+  await pressControl('button', 'Appear at…');
+  await typeText('Distance the receiver should report', '200');
+  await pressControl('button', 'Use this power');
+
+  expect(screen.getByText('Out of reach. Enter 0.01 m to 89.13 m')).toBeVisible();
+});
+
 test('a double tap on Save adds one step', async () => {
   const { getScenario } = await renderScenario('/steps/new');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));

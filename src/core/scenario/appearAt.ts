@@ -47,11 +47,13 @@ export function solveAppearAt(
   const getDistanceM = (power: number): number => estimateDistance(power, rssi, pathLossN) ?? 0;
   const idealPower = Math.round(rssi + getPathLossDb(targetDistanceM, pathLossN));
   const measuredPower = Math.min(MAX_MEASURED_POWER, Math.max(MIN_MEASURED_POWER, idealPower));
+  const minDistanceM = getDistanceM(MIN_MEASURED_POWER);
+  const maxDistanceM = getDistanceM(MAX_MEASURED_POWER);
   return {
     measuredPower,
     distanceM: getDistanceM(measuredPower),
-    isReachable: measuredPower === idealPower,
-    minDistanceM: getDistanceM(MIN_MEASURED_POWER),
-    maxDistanceM: getDistanceM(MAX_MEASURED_POWER),
+    isReachable: targetDistanceM >= minDistanceM && targetDistanceM <= maxDistanceM,
+    minDistanceM,
+    maxDistanceM,
   };
 }

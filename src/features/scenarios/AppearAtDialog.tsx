@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { formatDbm } from '../../core/common/text';
 import { solveAppearAt, type AppearAtResult } from '../../core/scenario/appearAt';
 import { appearAtFormSchema } from '../../core/scenario/forms';
-import { Button, Dialog, Display, FormTextField, Icon, Row, Text, useAnnouncement } from '../../ui';
+import { Button, Dialog, Display, FormTextField, Text, useAnnouncement } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { FieldPair } from './FieldPair';
@@ -16,24 +15,19 @@ function formatMetres(distanceM: number): string {
   return `${distanceM.toLocaleString('en-US')} m`;
 }
 
-function ResultDisplay({ result }: { readonly result: AppearAtResult }): ReactNode {
-  const { measuredPower, distanceM, isReachable, minDistanceM, maxDistanceM } = result;
-  const outcome = `${isReachable ? 'Appears at about' : 'Out of reach. The limit is'} ${formatMetres(distanceM)}`;
+function formatRange({ minDistanceM, maxDistanceM }: AppearAtResult): string {
+  return `${formatMetres(minDistanceM)} to ${formatMetres(maxDistanceM)}`;
+}
+
+function ResultReadout({ result }: { readonly result: AppearAtResult }): ReactNode {
+  const outcome = `Appears at about ${formatMetres(result.distanceM)}`;
   useAnnouncement(outcome);
   return (
     <>
       <Text variant="readout" color="accent">
-        {formatDbm(measuredPower)}
+        {formatDbm(result.measuredPower)}
       </Text>
-      <Row gap="xs">
-        {!isReachable && <Icon icon={TriangleAlert} size={16} color="warning" />}
-        <Text variant="captionStrong" color={isReachable ? 'text' : 'warning'}>
-          {outcome}
-        </Text>
-      </Row>
-      <Text variant="caption" color="textSecondary">
-        Reachable: {formatMetres(minDistanceM)} to {formatMetres(maxDistanceM)}
-      </Text>
+      <Text variant="captionStrong">{outcome}</Text>
     </>
   );
 }
@@ -63,8 +57,10 @@ export const AppearAtDialog = observer(function AppearAtDialog({
   const result = input && solveAppearAt(input.targetDistanceM, { ...input, pathLossN });
 
   const applyPower = handleSubmit(async ({ targetDistanceM, ...setup }) => {
+    const { isReachable, measuredPower } = solveAppearAt(targetDistanceM, { ...setup, pathLossN });
+    if (!isReachable) return;
     onClose();
-    onApply(solveAppearAt(targetDistanceM, { ...setup, pathLossN }).measuredPower);
+    onApply(measuredPower);
     await receiverSetup.update(() => setup);
   });
   const fieldProps = { control, selectTextOnFocus: true, onSubmit: () => runCommand(applyPower) };
@@ -86,6 +82,10 @@ export const AppearAtDialog = observer(function AppearAtDialog({
         label="Distance the receiver should report"
         kind="decimal"
         suffix="m"
+        hint={result && `Reachable: ${formatRange(result)}`}
+        error={
+          result && !result.isReachable ? `Out of reach. Enter ${formatRange(result)}` : undefined
+        }
       />
       <FieldPair>
         <FormTextField
@@ -104,10 +104,10 @@ export const AppearAtDialog = observer(function AppearAtDialog({
         />
       </FieldPair>
       <Display role="status">
-        {result ? (
-          <ResultDisplay result={result} />
+        {result?.isReachable ? (
+          <ResultReadout result={result} />
         ) : (
-          <Text color="textSecondary">Fill in all three fields to see the power.</Text>
+          <Text color="textSecondary">Check the fields above to see the power.</Text>
         )}
       </Display>
       <Text variant="caption" color="textSecondary">

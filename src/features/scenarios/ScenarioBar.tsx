@@ -50,7 +50,7 @@ export const ScenarioBar = observer(function ScenarioBar(): ReactNode {
                 <Text variant="legend" color={color}>
                   {label}
                 </Text>
-                {`  ${title}`}
+                {`\u00A0 ${title}`}
               </Text>
               <Text variant="monoCaption" color={color}>
                 Step {current.stepIndex + 1}/{scenario.steps.length} ·{' '}
