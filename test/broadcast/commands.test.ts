@@ -156,6 +156,16 @@ describe('interruptions', () => {
     expect(getMessages(log, 'error')).toEqual(['Bluetooth is off']);
   });
 
+  it('logs one error when Bluetooth turns off during a radio call', async () => {
+    const { libraryEditor, log, radio, door } = await createLiveServices();
+    radio.latencyMs = 100;
+    await libraryEditor.updateBeacon(door.id, { measuredPower: -70 });
+    await vi.advanceTimersByTimeAsync(50);
+    radio.setStatus({ bluetooth: 'off' });
+    await vi.runAllTimersAsync();
+    expect(getMessages(log, 'error')).toEqual(['Bluetooth is off']);
+  });
+
   it('offers to resume, and starts nothing, when Bluetooth returns', async () => {
     const { broadcastCommands, radio } = await createLiveServices();
     radio.setStatus({ bluetooth: 'off' });
@@ -206,6 +216,13 @@ describe('a failing radio', () => {
     radio.stopAdvertisingError = new UserError('Busy');
     const results = await Promise.allSettled([broadcaster.stop(), broadcaster.stop()]);
     expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  });
+
+  it('shows a stop that is confirmed after the timeout', async () => {
+    const { broadcastCommands, radio, door } = await createLiveServices();
+    radio.latencyMs = 100_000;
+    await Promise.allSettled([broadcastCommands.stopBeacon(door.id), vi.runAllTimersAsync()]);
+    expect(broadcastCommands.getBeaconState(door.id)).toBe('off');
   });
 
   it('stops an advertisement that is confirmed after the timeout', async () => {

@@ -73,11 +73,12 @@ export class Broadcaster {
   constructor(dependencies: Dependencies) {
     const { radio, access, lifecycle } = dependencies;
     this.dependencies = dependencies;
-    makeObservable<this, 'setRequested' | 'setLive' | 'interrupt'>(this, {
+    makeObservable<this, 'setRequested' | 'setLive' | 'confirmStop' | 'interrupt'>(this, {
       requested: observableRef,
       live: observableRef,
       setRequested: action,
       setLive: action,
+      confirmStop: action,
       interrupt: action,
     });
 
@@ -110,7 +111,9 @@ export class Broadcaster {
       try {
         await this.applyRequest(request);
       } catch (error) {
-        if (!(error instanceof BlockedError)) this.logError(error);
+        // RadioAccess has logged a power-off, which also fails the radio call in flight.
+        const isPoweredOff = this.dependencies.access.status.bluetooth === 'off';
+        if (!isPoweredOff && !(error instanceof BlockedError)) this.logError(error);
         if (this.requested === request) this.setRequested(null);
         await this.stopRadio(describeError(error));
         throw error;
@@ -168,13 +171,19 @@ export class Broadcaster {
   private async stopRadio(reason: string | undefined): Promise<void> {
     const { radio, clock } = this.dependencies;
     try {
-      await limitRadioCall(clock, radio.stopAdvertising());
-      this.setLive(null, reason);
+      const confirmation = radio.stopAdvertising().then(() => this.confirmStop(reason));
+      await limitRadioCall(clock, confirmation);
     } catch (error) {
       this.logError(error);
       if (!this.requested) this.setRequested(this.live);
       throw error;
     }
+  }
+
+  private confirmStop(reason: string | undefined): void {
+    // The confirmation can arrive after the timeout, which has restored the request.
+    if (this.requested === this.live) this.setRequested(null);
+    this.setLive(null, reason);
   }
 
   private interrupt(cause: Interruption['cause'], reason: string): void {
