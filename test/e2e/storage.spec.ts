@@ -75,3 +75,28 @@ test('a failed IndexedDB write is shown, keeps the typed text and changes nothin
   await expect(getRow(device, 'Garage')).toBeVisible();
   await expect(getRow(device, 'Lobby test')).toBeVisible();
 });
+
+test('a failed IndexedDB read at launch is shown, and the library is intact afterwards', async ({
+  lab,
+  user,
+}) => {
+  const device = await lab.openDevice({ name: 'A', kind: 'desktop' });
+  await createGroup(user, device);
+  lab.allowConsoleError(/aborted|WatermelonDB|driver is not set up/);
+  await device.page.addInitScript(() => {
+    if (sessionStorage.hasAbortedRead) return;
+    sessionStorage.hasAbortedRead = true;
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function () {
+      const request = getAll.call(this);
+      this.transaction.abort();
+      return request;
+    };
+  });
+
+  await device.page.reload();
+  await expect(getHeading(device, 'The app could not start')).toBeVisible();
+  await user.activate(getButton(device, 'Try again'));
+
+  await expect(getRow(device, 'Lobby test')).toBeVisible();
+});

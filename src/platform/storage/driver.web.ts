@@ -1,5 +1,6 @@
 import { Database } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
 import type { Connection } from './Connection';
 import { GuardedIndexedDbAdapter, unwrapErrorEvent } from './GuardedIndexedDbAdapter';
@@ -39,6 +40,13 @@ function saveDatabase(loki: Loki): Promise<void> {
   });
 }
 
+/** LokiJS splices an array for each removal, so clearing a table from its start costs O(rows²). */
+function reverseRemovals(operations: readonly BatchOperation[]): BatchOperation[] {
+  const writes = operations.filter(([type]) => type !== 'destroyPermanently');
+  const removals = operations.filter(([type]) => type === 'destroyPermanently');
+  return [...removals.reverse(), ...writes];
+}
+
 export async function openConnection(
   dbName: string,
   definition: DatabaseDefinition,
@@ -54,7 +62,7 @@ export async function openConnection(
     database,
     async commit(operations) {
       hasUnsavedChanges = true;
-      await database.adapter.batch(operations);
+      await database.adapter.batch(reverseRemovals(operations));
       await saveDatabase(loki);
       hasUnsavedChanges = false;
     },
