@@ -1,5 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+/** Created on first use and kept: under Hermes, each formatter is a costly native object. */
+let integerFormat: Intl.NumberFormat | undefined;
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -21,7 +24,8 @@ export function compareCodeUnits(left: string, right: string): number {
 }
 
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
+  integerFormat ??= new Intl.NumberFormat('en-US');
+  return integerFormat.format(value);
 }
 
 /** Formats a count with a regular noun: "1 beacon", "2,000 beacons". */
