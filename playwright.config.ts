@@ -1,6 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './test/e2e/support/browser';
+
+/** A container can report all of its host's cores, whatever its CPU quota. */
+const MAX_WORKER_COUNT = 5;
 
 export default defineConfig<{ inputMethod: 'pointer' | 'keyboard' }>({
   testDir: 'test/e2e',
@@ -8,8 +13,8 @@ export default defineConfig<{ inputMethod: 'pointer' | 'keyboard' }>({
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  // Tests spend much of their time waiting for the app's own timeouts, so each core takes a worker.
-  workers: '100%',
+  // The extra worker uses the time in which a test waits for the app's own timeouts.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
