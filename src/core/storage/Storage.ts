@@ -8,7 +8,7 @@ export interface ScenarioRow {
 }
 
 /** A named JSON value, such as the settings or the sync cursor. */
-export interface ValueRow {
+interface ValueRow {
   readonly id: string;
   readonly json: string;
 }
