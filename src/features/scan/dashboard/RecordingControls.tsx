@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { formatCount, formatInteger } from '../../../core/common/text';
 import { MAX_RECORDED_PACKET_COUNT } from '../../../core/recording/ScanRecorder';
-import { Button, IconButton, ListRow, useConfirm, useIsCompact } from '../../../ui';
+import { Button, IconButton, ListRow, useConfirm } from '../../../ui';
 import { useCommand } from '../../shell/useCommand';
 import { useServices } from '../../shell/useServices';
 
@@ -63,14 +63,13 @@ export const RecordingRow = observer(function RecordingRow(): ReactNode {
   const { scanRecorder } = useServices();
   const runCommand = useCommand();
   const discardRecording = useDiscardRecording();
-  const isCompact = useIsCompact();
   const { packetCount } = scanRecorder;
 
   if (scanRecorder.phase === 'recording') {
     const limit = formatCount(MAX_RECORDED_PACKET_COUNT, 'packet');
     return (
       <ListRow
-        icon={isCompact ? undefined : Disc}
+        icon={Disc}
         title="Recording"
         subtitle={`${formatInteger(packetCount)} of up to ${limit}`}
       />
@@ -78,7 +77,7 @@ export const RecordingRow = observer(function RecordingRow(): ReactNode {
   }
   return (
     <ListRow
-      icon={isCompact ? undefined : FileSpreadsheet}
+      icon={FileSpreadsheet}
       title={`Recorded ${formatCount(packetCount, 'packet')}`}
       subtitle={`${scanRecorder.isFull ? 'That is the limit. ' : ''}Share the CSV to keep it.`}
       control={

@@ -57,7 +57,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   const detail = scanner.session?.getDetail(beacon);
   if (!detail) {
     return (
-      <Screen title={title} backHref="/scan">
+      <Screen title={title} shortTitle="Beacon" backHref="/scan">
         <EmptyState
           icon={Radar}
           tone="neutral"
@@ -71,7 +71,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   }
 
   return (
-    <Screen title={title} backHref="/scan">
+    <Screen title={title} shortTitle="Beacon" backHref="/scan">
       <View style={styles.overview}>
         <SignalDisplay detail={detail} isLive={scanner.isScanning} />
         <Row wrap>

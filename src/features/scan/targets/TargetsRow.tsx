@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { getUuidPrefix } from '../../../core/beacon/identity';
-import { ListRow, useIsCompact } from '../../../ui';
+import { ListRow } from '../../../ui';
 import { useServices } from '../../shell/useServices';
 
 const MAX_NAMED_TARGET_COUNT = 2;
@@ -12,7 +12,6 @@ const MAX_NAMED_TARGET_COUNT = 2;
 /** Summarizes the target UUIDs, and opens the chooser. */
 export const TargetsRow = observer(function TargetsRow(): ReactNode {
   const { scanner, scanTargets, library, radio } = useServices();
-  const isCompact = useIsCompact();
   const runningUuids = scanner.isScanning ? scanner.session?.targetUuids : undefined;
   const uuids = runningUuids ?? scanTargets.resolveChoice(scanner.targetUuids);
 
@@ -25,7 +24,7 @@ export const TargetsRow = observer(function TargetsRow(): ReactNode {
   const emptyChoice = radio.capabilities.hasRawFrames ? 'Everything nearby' : 'No UUID chosen';
   return (
     <ListRow
-      icon={isCompact ? undefined : ListFilter}
+      icon={ListFilter}
       title={`Scan for: ${uuids.length > 0 ? names.join(', ') + remainder : emptyChoice}`}
       onPress={() => router.navigate('/scan/targets')}
     />

@@ -12,9 +12,9 @@ import { MAX_TARGET_COUNT } from '../../../core/scan/ScanTargets';
 import {
   Button,
   Checkbox,
+  Column,
   FormTextField,
   navigateBack,
-  Panel,
   Screen,
   SectionLabel,
   Text,
@@ -120,17 +120,18 @@ export const TargetsScreen = observer(function TargetsScreen(): ReactNode {
               isChosen={chosenUuids.length === 0}
               onChoose={() => setChosenUuids([])}
             />
-            <Panel padded>
+            <Column gap="md">
               <FormTextField
                 control={form.control}
                 name="uuid"
                 label="UUID"
-                kind="code"
+                kind="uuid"
+                enterKeyHint="done"
                 placeholder="Type or paste a UUID"
                 onSubmit={() => runCommand(addTypedUuid)}
               />
               <Button label="Add UUID" icon={Plus} onPress={() => runCommand(addTypedUuid)} />
-            </Panel>
+            </Column>
             <SectionLabel>{`Only these · ${chosenUuids.length} of ${MAX_TARGET_COUNT}`}</SectionLabel>
           </>
         }
