@@ -69,11 +69,12 @@ export interface VersionedRow {
 export interface RowWrite {
   /** They receive consecutive versions, in this order. */
   readonly changedRows: readonly SyncRow[];
-  /** The user's row count after the write. */
-  readonly rowCount: number;
 }
 
-/** A pure function of the stored rows and the user's row count. It can be called more than once. */
+/**
+ * A pure function of the stored rows and the user's row count. It can be called more than once.
+ * If it changes every row when none is stored, it must do so over rows with a lower `updatedAt` too.
+ */
 export type PlanWrite<Plan extends RowWrite> = (storedRows: SyncRow[], rowCount: number) => Plan;
 
 export interface RowStore {

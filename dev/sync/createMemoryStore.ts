@@ -20,14 +20,15 @@ function createRowStore(tables: MemoryTables, changes: UserChanges): RowStore {
       );
       const plan = planWrite(storedRows, user.rowCount);
 
-      let { version } = user;
+      let { version, rowCount } = user;
       for (const row of plan.changedRows) {
         version += 1;
+        if (!rows.has(getRowKey(row))) rowCount += 1;
         // Deleting first moves the entry to the end, which keeps the map in version order.
         rows.delete(getRowKey(row));
         rows.set(getRowKey(row), { version, row });
       }
-      account.user = { ...user, version, rowCount: plan.rowCount };
+      account.user = { ...user, version, rowCount };
       changes.notifyUser(userId);
       return plan;
     },

@@ -7,21 +7,6 @@ import { USER_JSON } from './schema';
 
 const LOCK_USER = `SELECT ${USER_JSON} AS user FROM users WHERE id = $1 FOR NO KEY UPDATE`;
 
-/** Returns null, having written nothing, if another push has committed since `user` was read. */
-async function attemptUpdate<Plan extends RowWrite>(
-  connection: Pool | PoolClient,
-  user: User,
-  references: readonly RowReference[],
-  planWrite: PlanWrite<Plan>,
-): Promise<Plan | null> {
-  const found = await connection.query<{ row: SyncRow }>(createFindRowsQuery(user.id, references));
-  const storedRows = found.rows.map(({ row }) => row);
-  const plan = planWrite(storedRows, user.rowCount);
-  if (plan.changedRows.length === 0) return plan;
-  const written = await connection.query(createWriteRowsQuery(user, plan));
-  return written.rowCount === 1 ? plan : null;
-}
-
 export class PostgresRowStore implements RowStore {
   private readonly pool: Pool;
 
@@ -35,19 +20,33 @@ export class PostgresRowStore implements RowStore {
   }
 
   /**
-   * One user's devices rarely push at once, so the first attempt is optimistic: it locks only to
-   * write, which saves three round trips. The second locks before it reads, and cannot lose a race.
+   * Nearly every push holds only new rows and later edits, and overlaps no other. One statement
+   * checks that and writes it. Any other push is planned from the stored rows, under the lock.
    */
   async updateRows<Plan extends RowWrite>(
     user: User,
     references: readonly RowReference[],
     planWrite: PlanWrite<Plan>,
   ): Promise<Plan | null> {
-    const plan = await attemptUpdate(this.pool, user, references, planWrite);
-    if (plan) return plan;
-    return this.runWithUserLock(user.id, (client, lockedUser) =>
-      attemptUpdate(client, lockedUser, references, planWrite),
-    );
+    const optimisticPlan = planWrite([], user.rowCount);
+    const { changedRows } = optimisticPlan;
+    if (references.length === 0) return optimisticPlan;
+    if (changedRows.length === references.length) {
+      const query = createWriteRowsQuery(user, changedRows, { isUnconditional: false });
+      if ((await this.pool.query(query)).rowCount === 1) return optimisticPlan;
+    }
+
+    return this.runWithUserLock(user.id, async (client, lockedUser) => {
+      const found = await client.query<{ row: SyncRow }>(createFindRowsQuery(user.id, references));
+      const storedRows = found.rows.map(({ row }) => row);
+      const plan = planWrite(storedRows, lockedUser.rowCount);
+      if (plan.changedRows.length > 0) {
+        await client.query(
+          createWriteRowsQuery(lockedUser, plan.changedRows, { isUnconditional: true }),
+        );
+      }
+      return plan;
+    });
   }
 
   private async runWithUserLock<Result>(

@@ -7,7 +7,7 @@ import {
   type SyncRow,
   type SyncTable,
 } from '../../src/core/sync/syncRow';
-import type { RowWrite, User } from '../Store';
+import type { User } from '../Store';
 import { USER_CHANGE_CHANNEL } from './schema';
 
 type FieldName<Table> = Exclude<keyof Extract<SyncRow, { table: Table }>, 'table'>;
@@ -63,25 +63,52 @@ function buildChangesQuery(table: SyncTable): string {
 }
 
 /** LIMIT keeps the subquery from being flattened, so each id costs one primary key lookup. */
+function buildLookupJoin(table: SyncTable): string {
+  return `LATERAL (SELECT * FROM ${table} WHERE user_id = $1 AND id = requested.id LIMIT 1) stored`;
+}
+
 function buildLookupQuery(table: SyncTable, tableIndex: number): string {
   return `
     SELECT ${buildRowJson(table)} AS row
-    FROM unnest($${2 + tableIndex}::text[]) requested (id),
-      LATERAL (SELECT * FROM ${table} WHERE user_id = $1 AND id = requested.id LIMIT 1) stored`;
+    FROM unnest($${2 + tableIndex}::text[]) requested (id), ${buildLookupJoin(table)}`;
 }
 
-function buildUpsertClause(table: SyncTable, tableIndex: number): string {
+function buildPushedClause(table: SyncTable, tableIndex: number): string {
+  const fields = listColumns(table, ({ field, type }) => `"${field}" ${type}`);
+  return `pushed_${table} AS (
+    SELECT * FROM json_to_recordset($${6 + tableIndex}) AS (version bigint, ${fields})
+  )`;
+}
+
+/** Selects one record for each pushed row that replaces a stored one. */
+function buildReplacedQuery(table: SyncTable): string {
+  return `
+    SELECT stored.updated_at < requested."updatedAt" AS is_older
+    FROM pushed_${table} requested, ${buildLookupJoin(table)}`;
+}
+
+function buildUpsertClause(table: SyncTable): string {
   return `upserted_${table} AS (
     INSERT INTO ${table} (user_id, version, ${listColumns(table, ({ name }) => name)})
-    SELECT locked_user.id, pushed.*
-    FROM locked_user, ROWS FROM (
-      unnest($${6 + 2 * tableIndex}::bigint[]),
-      json_to_recordset($${7 + 2 * tableIndex})
-        AS (${listColumns(table, ({ field, type }) => `"${field}" ${type}`)})
-    ) pushed
+    SELECT locked_user.id, pushed.* FROM locked_user, pushed_${table} pushed
     ON CONFLICT (user_id, id) DO UPDATE SET
       version = excluded.version, ${listColumns(table, ({ name }) => `${name} = excluded.${name}`)}
   )`;
+}
+
+/** `version = $3` proves that no push has committed since the snapshot that `replaced` reads. */
+function buildWriteStatement(tables: readonly SyncTable[]): string {
+  return `
+    WITH ${tables.map(buildPushedClause).join(', ')},
+    replaced AS (${tables.map(buildReplacedQuery).join(' UNION ALL ')}),
+    locked_user AS (
+      UPDATE users
+      SET version = version + $4, row_count = row_count + $4 - (SELECT count(*) FROM replaced)
+      WHERE id = $1 AND epoch = $2 AND version = $3
+        AND ($5 OR NOT EXISTS (SELECT FROM replaced WHERE NOT is_older))
+      RETURNING id
+    ), ${tables.map(buildUpsertClause).join(', ')}
+    SELECT pg_notify('${USER_CHANGE_CHANNEL}', id::text) FROM locked_user`;
 }
 
 const READ_CHANGES = `${SYNC_TABLES.map(buildChangesQuery).join(' UNION ALL ')}
@@ -89,13 +116,8 @@ const READ_CHANGES = `${SYNC_TABLES.map(buildChangesQuery).join(' UNION ALL ')}
 
 const FIND_ROWS = SYNC_TABLES.map(buildLookupQuery).join(' UNION ALL ');
 
-const WRITE_ROWS = `
-  WITH locked_user AS (
-    UPDATE users SET version = $4, row_count = $5
-    WHERE id = $1 AND epoch = $2 AND version = $3
-    RETURNING id
-  ), ${SYNC_TABLES.map(buildUpsertClause).join(', ')}
-  SELECT pg_notify('${USER_CHANGE_CHANNEL}', id::text) FROM locked_user`;
+/** One statement per set of tables, because PostgreSQL opens every table that a statement names. */
+const writeStatementsByName: Record<string, string> = {};
 
 export function createReadChangesQuery(
   userId: string,
@@ -115,23 +137,26 @@ export function createFindRowsQuery(
   return { name: 'find-rows', text: FIND_ROWS, values: [userId, ...idLists] };
 }
 
-/** The statement locks the user's row first. If `user` is outdated, it writes and returns no row. */
-export function createWriteRowsQuery(user: User, { changedRows, rowCount }: RowWrite): QueryConfig {
-  const versionedRows = changedRows.map((row, index) => ({
-    row,
-    version: user.version + index + 1,
-  }));
-  const tableValues = SYNC_TABLES.flatMap((table) => {
-    const tableRows = versionedRows.filter(({ row }) => row.table === table);
-    return [
-      tableRows.map(({ version }) => version),
-      JSON.stringify(tableRows.map(({ row }) => row)),
-    ];
-  });
-  const nextVersion = user.version + changedRows.length;
+/**
+ * The statement locks the user's row and gives `rows` consecutive versions. It writes nothing and
+ * returns no record if `user` is outdated or, unless `isUnconditional`, if any stored row's
+ * `updatedAt` is not less than its replacement's. `rows` must not be empty.
+ */
+export function createWriteRowsQuery(
+  user: User,
+  rows: readonly SyncRow[],
+  { isUnconditional }: { isUnconditional: boolean },
+): QueryConfig {
+  const versionedRows = rows.map((row, index) => ({ ...row, version: user.version + index + 1 }));
+  const tables = SYNC_TABLES.filter((table) => rows.some((row) => row.table === table));
+  const rowLists = tables.map((table) =>
+    JSON.stringify(versionedRows.filter((row) => row.table === table)),
+  );
+  const name = `write-${tables.join('-')}`;
+  writeStatementsByName[name] ??= buildWriteStatement(tables);
   return {
-    name: 'write-rows',
-    text: WRITE_ROWS,
-    values: [user.id, user.epoch, user.version, nextVersion, rowCount, ...tableValues],
+    name,
+    text: writeStatementsByName[name],
+    values: [user.id, user.epoch, user.version, rows.length, isUnconditional, ...rowLists],
   };
 }

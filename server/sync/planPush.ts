@@ -72,12 +72,16 @@ export function planPush(entries: readonly PushEntry[], context: PushContext): P
       if (order > 0) changedRows.push(row);
       return { id, status: 'accepted' };
     }
-    if (rowCount >= MAX_ROW_COUNT) return createRejection(row, QUOTA_REASON);
+    if (rowCount >= MAX_ROW_COUNT) {
+      // A full account never gains a row, so this tombstone has nothing to suppress. Rejecting it
+      // would leave the device with a deleted item that never syncs.
+      return row.deleted ? { id, status: 'accepted' } : createRejection(row, QUOTA_REASON);
+    }
     rowCount += 1;
     changedRows.push(row);
     return { id, status: 'accepted' };
   }
 
   const results = entries.map((entry) => (isValidRow(entry) ? planRow(entry) : entry));
-  return { results, changedRows, rowCount };
+  return { results, changedRows };
 }

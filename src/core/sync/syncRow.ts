@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import { identifierSchema } from '../beacon/fields';
 import { beaconInputSchema, groupInputSchema, regionInputSchema } from '../library/model';
 
 const rowIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, "-" or "_"');
 const epochMsSchema = z.int().nonnegative();
+const optionalIdentifierSchema = identifierSchema.nullable().default(null);
 const commonFields = { id: rowIdSchema, updatedAt: epochMsSchema };
 
 /** A tombstone keeps no text that the user wrote. */
@@ -39,6 +41,8 @@ export const syncRowSchema = z.discriminatedUnion('table', [
     table: z.literal('monitored_regions'),
     ...commonFields,
     deleted: z.boolean(),
+    major: optionalIdentifierSchema,
+    minor: optionalIdentifierSchema,
   }),
 ]);
 

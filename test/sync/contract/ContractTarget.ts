@@ -7,4 +7,6 @@ export interface ContractTarget {
   client: SyncClient;
   inbox: Inbox;
   clock: ReturnType<typeof createSkewedClock>;
+  /** Sets the counter that the quota checks, without storing that many rows. */
+  setRowCount(userId: string, rowCount: number): Promise<unknown>;
 }

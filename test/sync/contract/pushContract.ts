@@ -4,7 +4,6 @@ import { DAY_MS, MINUTE_MS } from '../../../server/durations';
 import { signIn } from '../support/Inbox';
 import {
   createBeaconRow,
-  createBeaconRows,
   createGroupRow,
   createRegionRow,
   pullAllRows,
@@ -14,8 +13,9 @@ import type { ContractTarget } from './ContractTarget';
 
 export function definePushContract(target: ContractTarget) {
   let token: string;
+  let userId: string;
   beforeEach(async () => {
-    ({ token } = await signIn(target.client, target.inbox));
+    ({ token, userId } = await signIn(target.client, target.inbox));
   });
 
   const pushRows = async (...rows) => (await target.client.push(token, rows)).results;
@@ -31,6 +31,21 @@ export function definePushContract(target: ContractTarget) {
 
     expect(await pushRows(...rows)).toEqual(rows.map(({ id }) => ({ id, status: 'accepted' })));
     expect(await pullRows()).toEqual(rows);
+  });
+
+  test('stores the omitted major and minor of a region as null', async () => {
+    await pushRows(createRegionRow({ major: undefined, minor: undefined }));
+
+    expect(await pullRows()).toMatchObject([{ major: null, minor: null }]);
+  });
+
+  test('writes the other rows of a push in which one is superseded', async () => {
+    const [group, beacon, region] = [createGroupRow(), createBeaconRow(), createRegionRow()];
+    const editedGroup = { ...group, updatedAt: 1001 };
+    await pushRows(group, region);
+    await pushRows(editedGroup, beacon, { ...region, updatedAt: 999 });
+
+    expect(await pullRows()).toEqual([region, editedGroup, beacon]);
   });
 
   test('accepts a replay without using a version', async () => {
@@ -117,23 +132,38 @@ export function definePushContract(target: ContractTarget) {
     expect(await pullRows()).toEqual([first, last]);
   });
 
-  test('rejects row 50,001, but passes an update and a deletion', async () => {
-    const rows = createBeaconRows(49_999);
-    await pushAllRows(target.client, token, rows);
+  test('rejects row 50,001, and does not count an edit as a row', async () => {
+    await target.setRowCount(userId, 49_997);
+    const row = createBeaconRow();
+    await pushRows(row);
+    await pushRows({ ...row, updatedAt: 2000 }, createRegionRow());
 
-    const results = await pushRows(
-      createGroupRow(),
-      createGroupRow(),
-      { ...rows[0], updatedAt: 2000 },
-      { ...rows[1], deleted: true },
-    );
-
-    expect(results.map(({ status }) => status)).toEqual([
-      'accepted',
-      'rejected',
-      'accepted',
-      'accepted',
+    expect(await pushRows(createGroupRow(), createGroupRow())).toMatchObject([
+      { status: 'accepted' },
+      { status: 'rejected', reason: expect.stringContaining('The account is full') },
     ]);
+  });
+
+  test('a full account stores an update and a deletion', async () => {
+    const [group, beacon] = [createGroupRow(), createBeaconRow()];
+    await pushRows(group, beacon);
+    await target.setRowCount(userId, 50_000);
+    const editedRows = [
+      { ...group, updatedAt: 2000 },
+      { ...beacon, updatedAt: 2000, label: '', deleted: true },
+    ];
+    await pushRows(createGroupRow(), ...editedRows);
+
+    expect(await pullRows()).toEqual(editedRows);
+  });
+
+  test('a full account accepts the deletion of a row that it lacks, without storing it', async () => {
+    await target.setRowCount(userId, 50_000);
+
+    expect(await pushRows(createGroupRow({ deleted: true }))).toMatchObject([
+      { status: 'accepted' },
+    ]);
+    expect(await pullRows()).toEqual([]);
   });
 
   test('keeps equal row ids of two users apart, whatever user the body names', async () => {
