@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CoreServices } from '../createCoreServices';
 import type { ChangeSet } from '../storage/Storage';
 import { StoredValue } from '../storage/StoredValue';
-import { LOCAL_TABLES } from './localRows';
+import { LOCAL_TABLES, type LocalRow } from './localRows';
 import type { Replica } from './Replica';
 
 export const ownerSchema = z.object({
@@ -43,26 +43,46 @@ export class Ownership {
   }
 
   /** Gives the library to `claimant` if it is unowned or empty. Returns its owner afterwards. */
-  async claimLibrary(claimant: Owner): Promise<Owner> {
+  claimLibrary(claimant: Owner): Promise<Owner> {
     const { database, library, replica } = this.dependencies;
-    const isEmpty = library.rowCount === 0 && replica.outbox.unsentCount === 0;
-    if (this.owner && !isEmpty) return this.owner;
-    if (this.owner) await this.transferLibrary(claimant, 'replace');
-    else await database.transact((changes) => this.stageOwner(changes, claimant));
-    return claimant;
+    // Inside the transaction, the check sees an edit or an import that was still being saved.
+    return database.transact((changes) => {
+      if (!this.owner) {
+        this.stageAdoption(changes, claimant);
+      } else if (library.rowCount === 0 && replica.outbox.unsentCount === 0) {
+        this.stageTransfer(changes, claimant, 'replace');
+      } else {
+        return this.owner;
+      }
+      return claimant;
+    });
   }
 
   transferLibrary(owner: Owner, mode: TransferMode): Promise<void> {
-    const { database, replica } = this.dependencies;
-    return database.transact((changes) => {
-      if (this.isOwnedBy(owner)) return;
-      for (const table of Object.values(LOCAL_TABLES)) {
-        for (const id of database.getRows(table).keys()) changes[table].set(id, null);
+    const { database } = this.dependencies;
+    return database.transact((changes) => this.stageTransfer(changes, owner, mode));
+  }
+
+  /** No server knows an unowned library's rows, so its tombstones would only use up the quota. */
+  private stageAdoption(changes: ChangeSet, owner: Owner): void {
+    this.stageRemovals(changes, (row) => row.deleted);
+    this.stageOwner(changes, owner);
+  }
+
+  private stageTransfer(changes: ChangeSet, owner: Owner, mode: TransferMode): void {
+    if (this.isOwnedBy(owner)) return;
+    this.stageRemovals(changes, () => true);
+    if (mode === 'copy') this.stageCopies(changes);
+    this.dependencies.replica.stageProgressReset(changes);
+    this.stageOwner(changes, owner);
+  }
+
+  private stageRemovals(changes: ChangeSet, matches: (row: LocalRow) => boolean): void {
+    for (const table of Object.values(LOCAL_TABLES)) {
+      for (const row of this.dependencies.database.getRows(table).values()) {
+        if (matches(row)) changes[table].set(row.id, null);
       }
-      if (mode === 'copy') this.stageCopies(changes);
-      replica.stageProgressReset(changes);
-      this.stageOwner(changes, owner);
-    });
+    }
   }
 
   private stageOwner(changes: ChangeSet, { serverUrl, userId, email }: Owner): void {

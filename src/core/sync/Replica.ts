@@ -37,17 +37,22 @@ export class Replica {
     return this.progress.value.lastSyncedAt;
   }
 
-  applyPage(page: PullResponse): Promise<void> {
-    return this.commitResponse(page.serverTime, (changes, now) => {
+  /** `sentAt` is the device's epoch time at the start of the call. */
+  applyPage(page: PullResponse, sentAt: number): Promise<void> {
+    return this.commitResponse(page.serverTime, sentAt, (changes, now) => {
       if (page.reset) this.stageAllAsDirty(changes);
       for (const row of page.rows) this.stageServerRow(changes, row, now);
       this.progress.stage(changes, { ...this.progress.value, cursor: page.cursor });
     });
   }
 
-  applyPushResults(sentRows: readonly SyncRow[], response: PushResponse): Promise<void> {
+  applyPushResults(
+    sentRows: readonly SyncRow[],
+    response: PushResponse,
+    sentAt: number,
+  ): Promise<void> {
     const { results, serverTime } = response;
-    return this.commitResponse(serverTime, (changes, now) => {
+    return this.commitResponse(serverTime, sentAt, (changes, now) => {
       for (const [index, result] of results.entries()) {
         const sentRow = sentRows[index];
         if (sentRow) this.stagePushResult(changes, sentRow, result, { serverTime, now });
@@ -66,12 +71,16 @@ export class Replica {
 
   private commitResponse(
     serverTime: number,
+    sentAt: number,
     buildChanges: (changes: ChangeSet, now: number) => void,
   ): Promise<void> {
     const { database, stamper, clock } = this.dependencies;
     const now = clock.getEpochMs();
     return database.transact((changes) => {
-      stamper.clockOffsetMs.stage(changes, serverTime - now);
+      // The server read its clock between `sentAt` and `now`, which are hours apart if the app was
+      // suspended meanwhile. The offset therefore moves only as far as those bounds prove it wrong.
+      const cappedOffsetMs = Math.min(stamper.clockOffsetMs.value, serverTime - sentAt);
+      stamper.clockOffsetMs.stage(changes, Math.max(cappedOffsetMs, serverTime - now));
       buildChanges(changes, now);
     });
   }

@@ -7,7 +7,7 @@ import type { Platform } from '../Platform';
 import { callWithTimeout, waitForAbort } from './abortable';
 import { MAX_BATCH_ROW_COUNT, type PullResponse } from './protocol';
 import type { Replica } from './Replica';
-import { hasErrorCode, SyncError, type SyncClient } from './SyncClient';
+import { hasErrorCode, SyncError, type SyncClient, type SyncErrorCode } from './SyncClient';
 
 const EDIT_DEBOUNCE_MS = 1000;
 /** Below the 30 s after which many proxies close an idle request. */
@@ -19,8 +19,8 @@ const MAX_BACKOFF_MS = 5 * 60_000;
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
 
 interface SyncFailure {
-  /** False for a rate limit, a refused request or a failure of the device's storage. */
-  readonly isOffline: boolean;
+  /** Null for a failure of the device's storage. */
+  readonly code: SyncErrorCode | null;
   readonly reason: string;
 }
 
@@ -113,7 +113,8 @@ export class SyncLoop {
       return true;
     } catch (error) {
       this.syncFailureCount += 1;
-      this.endSync({ isOffline: hasErrorCode(error, 'unavailable'), reason: describeError(error) });
+      const code = error instanceof SyncError ? error.code : null;
+      this.endSync({ code, reason: describeError(error) });
       await this.handleFailure(error, this.syncFailureCount);
       return false;
     }
@@ -145,15 +146,13 @@ export class SyncLoop {
   private async pullPage(waitSeconds: number, signal: AbortSignal): Promise<PullResponse> {
     const { client, token, clock, replica } = this.dependencies;
     const request = { cursor: replica.cursor, waitSeconds };
+    const sentAt = clock.getEpochMs();
     const page = await callWithTimeout(
       clock,
       (callSignal) => client.pull(token, request, callSignal),
-      {
-        signal,
-        holdMs: waitSeconds * 1000,
-      },
+      { signal, holdMs: waitSeconds * 1000 },
     );
-    await replica.applyPage(page);
+    await replica.applyPage(page, sentAt);
     return page;
   }
 
@@ -163,10 +162,11 @@ export class SyncLoop {
     const pendingRows = replica.outbox.listPendingRows();
     for (let start = 0; start < pendingRows.length; start += MAX_BATCH_ROW_COUNT) {
       const rows = pendingRows.slice(start, start + MAX_BATCH_ROW_COUNT);
+      const sentAt = clock.getEpochMs();
       const response = await callWithTimeout(clock, (signal) => client.push(token, rows, signal), {
         signal: this.stopController.signal,
       });
-      await replica.applyPushResults(rows, response);
+      await replica.applyPushResults(rows, response, sentAt);
     }
   }
 

@@ -15,9 +15,14 @@ export function getSyncStatus({ failure, isSyncing }: SyncLoop, outbox: Outbox):
     pendingCount > 0 ? `${formatCount(pendingCount, 'change')} to send` : undefined;
   if (failure) {
     const detail = pendingText ? `${pendingText}. ${failure.reason}` : failure.reason;
-    return failure.isOffline
-      ? { kind: 'offline', title: 'Offline – will sync', detail }
-      : { kind: 'failed', title: 'Sync failed – will retry', detail };
+    if (failure.code === 'unavailable') {
+      return { kind: 'offline', title: 'Offline – will sync', detail };
+    }
+    // The first sync of a large library on several devices reaches the limit in normal use.
+    if (failure.code === 'rate-limited') {
+      return { kind: 'syncing', title: 'Server busy – will continue', detail: pendingText };
+    }
+    return { kind: 'failed', title: 'Sync failed – will retry', detail };
   }
   if (isSyncing || pendingText) return { kind: 'syncing', title: 'Syncing…', detail: pendingText };
   if (rejectedCount > 0) {

@@ -1,7 +1,8 @@
 // React Native's own fetch ignores the `redirect` option.
 import { fetch } from 'expo/fetch';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
+import { compareShallow } from 'mobx';
 
 import type { SyncPlatform } from '../../core/sync/SyncPlatform';
 import { createHttpSyncClient } from './createHttpSyncClient';
@@ -21,8 +22,11 @@ export const phoneSyncPlatform: SyncPlatform = {
   defaultServerUrl: null,
   createClient: (serverUrl) => createHttpSyncClient(serverUrl, fetch),
   onReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    // Android repeats the state on each change of signal strength, which would defeat the backoff.
+    let lastState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      if (state.isConnected && !compareShallow(state, lastState)) listener();
+      lastState = state;
     });
     return () => subscription.remove();
   },

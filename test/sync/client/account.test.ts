@@ -33,6 +33,17 @@ test('the first sign-in adopts the library', async () => {
   expect(simulation.listServerRows()).toMatchObject([{ id: group.id }]);
 });
 
+test('the first sign-in uploads no tombstone', async () => {
+  const simulation = new Simulation();
+  const device = await simulation.addDevice();
+  const group = await device.libraryEditor.createGroup(LOBBY_GROUP);
+  await device.libraryEditor.deleteGroup(group.id);
+  await simulation.signIn(device);
+
+  expect(device.getStatus().title).toBe('Synced');
+  expect(simulation.listServerRows()).toEqual([]);
+});
+
 test('the token is in secure storage and not in the database', async () => {
   const { first } = await createSyncedPair();
   const { token } = first.account.state.session;
@@ -230,6 +241,16 @@ describe.each([
     expect((await simulation.restartDevice(device)).account.state.phase).toBe('signed-out');
   });
 
+  test('after a kill between the copy and the token write, the next sign-in uploads one copy', async () => {
+    const { simulation, device } = await reachChoice();
+    await device.ownership.transferLibrary(device.account.state.session, 'copy');
+    const restarted = await simulation.restartDevice(device);
+    await simulation.signIn(restarted, { email, serverUrl });
+
+    expect(restarted.library.groups).toMatchObject([{ name: 'Lobby test' }, { name: 'Theirs' }]);
+    expect(simulation[backendName].listRows(email)).toHaveLength(4);
+  });
+
   test('never sends the earlier token', async () => {
     const { simulation, device, oldToken } = await reachChoice();
     await device.account.transferLibrary('copy');
@@ -246,6 +267,17 @@ test('an empty library changes its owner without a question', async () => {
   await simulation.signIn(device, { email: OTHER_EMAIL });
 
   expect(device.getStatus().title).toBe('Synced');
+});
+
+test('a library whose first group is still being saved does not count as empty', async () => {
+  const device = await new Simulation().addSignedInDevice();
+  await device.account.signOut();
+  await Promise.all([
+    device.libraryEditor.createGroup(LOBBY_GROUP),
+    device.ownership.claimLibrary({ serverUrl: SERVER_URL, userId: 'other', email: OTHER_EMAIL }),
+  ]);
+
+  expect(device.library.groups).toMatchObject([LOBBY_GROUP]);
 });
 
 describe('account deletion', () => {

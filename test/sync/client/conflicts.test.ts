@@ -104,6 +104,18 @@ describe('clock skew', () => {
     expect(first.library.getBeacon(door.id).updatedAt).toBe(simulation.clock.getEpochMs());
   });
 
+  test('a response that waited while the app was suspended does not affect stamps', async () => {
+    const { simulation, first, door } = await createSyncedPair();
+    first.network.responseDelayMs = 100;
+    first.lifecycle.setForeground(false);
+    await simulation.clock.advanceBy(50);
+    simulation.clock.suspendFor(DAY_MS);
+    await simulation.clock.advanceBy(50);
+    await writeLabel(first, door.id, 'Gate');
+
+    expect(first.library.getBeacon(door.id).updatedAt).toBe(simulation.clock.getEpochMs());
+  });
+
   test('an edit stamped a day ahead is restamped and delivered', async () => {
     const { simulation, first, second, door } = await createOfflinePair();
     first.clock.skewMs = DAY_MS;

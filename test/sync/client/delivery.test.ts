@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '../../../server/durations';
+import { SyncError } from '../../../src/core/sync/SyncClient';
 import { DOOR_BEACON, LOBBY_GROUP } from '../../support/testPlatform';
 import { createNetworkError } from '../support/FakeNetwork';
 import { signIn } from '../support/Inbox';
@@ -8,7 +9,7 @@ import { createBeaconRows, createGroupRow, pushAllRows } from '../support/rows';
 import { createSyncedPair, EMAIL, Simulation } from '../support/Simulation';
 
 /** The account has 500 beacons and then their group. The device fails after the first page. */
-async function interruptFirstSync() {
+async function interruptFirstSync(error = createNetworkError()) {
   const simulation = new Simulation();
   const { client, inbox } = simulation.backend;
   const { token } = await signIn(client, inbox, EMAIL);
@@ -18,7 +19,7 @@ async function interruptFirstSync() {
 
   const device = await simulation.addDevice();
   const { network } = device;
-  network.getCallError = () => (network.listCalls('pull').length > 1 ? createNetworkError() : null);
+  network.getCallError = () => (network.listCalls('pull').length > 1 ? error : null);
   await simulation.signIn(device);
   network.getCallError = () => null;
   return { simulation, device, token, group, beacons };
@@ -113,6 +114,16 @@ test('a beacon that arrives before its group is hidden until the group arrives',
   await simulation.clock.advanceBy(MINUTE_MS);
 
   expect(device.library.getBeacons(group.id)).toHaveLength(500);
+});
+
+test('a first sync that reaches the rate limit pauses, and then completes', async () => {
+  const error = new SyncError('rate-limited', 'Too many requests', { retryAfterMs: MINUTE_MS });
+  const { simulation, device } = await interruptFirstSync(error);
+  expect(device.getStatus()).toEqual({ kind: 'syncing', title: 'Server busy – will continue' });
+
+  await simulation.clock.advanceBy(MINUTE_MS);
+
+  expect(device.listRows()).toEqual(simulation.listServerRows());
 });
 
 test('after a crash between pages, the pull resumes at the stored cursor', async () => {

@@ -7,14 +7,13 @@ interface Timer {
   readonly callback: () => void;
 }
 
-const START_EPOCH_MS = Date.UTC(2027, 0, 1);
-
 /** A fake clock that needs no test runner, so that the benchmark can run the histories too. */
 export class VirtualClock implements Clock {
+  private startEpochMs = Date.UTC(2027, 0, 1);
   private elapsedMs = 0;
   private readonly timers = new Set<Timer>();
 
-  readonly getEpochMs = () => START_EPOCH_MS + Math.floor(this.elapsedMs);
+  readonly getEpochMs = () => this.startEpochMs + Math.floor(this.elapsedMs);
   readonly getMonotonicMs = () => this.elapsedMs;
 
   readonly setTimeout = (callback: () => void, delayMs: number) => {
@@ -31,6 +30,11 @@ export class VirtualClock implements Clock {
     let cancelTimer = this.setTimeout(runTick, intervalMs);
     return () => cancelTimer();
   };
+
+  /** Advances the wall time alone, as when a device sleeps. */
+  suspendFor(durationMs: number) {
+    this.startEpochMs += durationMs;
+  }
 
   /** Runs the timers that are due within `durationMs` in order, settling promises after each. */
   async advanceBy(durationMs: number) {
