@@ -60,7 +60,7 @@ export async function createDeployment() {
   const servers: { close(): Promise<unknown> }[] = [];
   const variables = {
     DATABASE_URL: database.url,
-    SMTP_URL: smtp.url,
+    SMTP_URL: `smtp://${smtp.host}`,
     MAIL_FROM: 'sync@example.com',
     AUTH_SECRET: randomBytes(32).toString('hex'),
     HOST: '127.0.0.1',

@@ -6,7 +6,11 @@ import pg from 'pg';
 import { createStartupError } from '../../../server/errors';
 import { createClientConfig } from '../../../server/postgres/connection';
 
+/** Those of Debian and of macOS. Debian accepts a login without a password only on its socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const SETUP_MESSAGE =
+  'Cannot create a test database. Start PostgreSQL with a role that may create databases ' +
+  '(on Debian: sudo -u postgres createuser --createdb $USER), or set DATABASE_URL or the PG* variables';
 
 /** pg takes whatever the URL omits from the PG* variables. */
 function getAdminUrl(environment: NodeJS.ProcessEnv) {
@@ -40,10 +44,7 @@ export async function createTestDatabase() {
   const name = `beacon_test_${randomBytes(8).toString('hex')}`;
   await runQuery(adminUrl, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`).catch(
     (cause) => {
-      throw createStartupError(
-        'This needs a running PostgreSQL and a role that may create databases. Set DATABASE_URL or the PG* variables',
-        cause,
-      );
+      throw createStartupError(SETUP_MESSAGE, cause);
     },
   );
   const url = adminUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
