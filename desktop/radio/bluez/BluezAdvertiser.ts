@@ -51,8 +51,9 @@ export class BluezAdvertiser implements Advertiser {
     if (!adapter) return;
     this.registeredAdapter = null;
     // BlueZ reports success while the adapter is off, although the kernel refuses the removal.
+    const wasPowered = adapter.isPowered;
     const isRemoved = await unregisterAdvertisement(adapter).then(
-      () => adapter.isPowered,
+      () => wasPowered && adapter.isPowered,
       () => false,
     );
     if (!isRemoved) await startCleanupProcess(adapter);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { describeError, UserError } from '../../../src/core/common/errors';
-import type { ScanListener } from '../../../src/core/radio/Radio';
+import type { Packet, ScanListener } from '../../../src/core/radio/Radio';
 import type { PacketScanner } from '../RadioDriver';
 import type { AdapterMonitor } from './AdapterMonitor';
 import { readObjects } from './BluezAdapter';
@@ -9,7 +9,7 @@ import { Discovery } from './Discovery';
 import { PacketAssembler } from './PacketAssembler';
 
 const RESTART_INTERVAL_MS = 500;
-const MAX_SILENT_INTERVAL_COUNT = 5;
+const MAX_INTERVALS_WITHOUT_DUPLICATE = 5;
 /** One failure is normal just before a status change, which then ends the scan. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
 
@@ -21,7 +21,9 @@ export class BluezScanner implements PacketScanner {
   private readonly monitor: AdapterMonitor;
   private abortController = new AbortController();
   private scanEnded = Promise.resolve();
-  private silentIntervalCount = 0;
+  /** The address and payload of each packet since the last duplicate or forced restart. */
+  private readonly packetKeys = new Set<string>();
+  private intervalsWithoutDuplicate = 0;
 
   constructor(monitor: AdapterMonitor) {
     this.monitor = monitor;
@@ -38,7 +40,7 @@ export class BluezScanner implements PacketScanner {
     const unsubscribe = adapter.onChildUpdate((update) => {
       const packet = assembler.applyUpdate(update);
       if (!packet) return;
-      this.silentIntervalCount = 0;
+      this.detectDuplicate(packet);
       listener.onPacket(packet);
     });
     try {
@@ -78,12 +80,24 @@ export class BluezScanner implements PacketScanner {
     }
   }
 
-  private async restartScan(discovery: Discovery): Promise<void> {
-    if (++this.silentIntervalCount < MAX_SILENT_INTERVAL_COUNT) return discovery.changeFilter();
-    // A changed filter has no effect while another program scans without one. A new session has,
-    // but it makes BlueZ remove and add every device, so it is used only after silence.
-    await discovery.stop();
-    await discovery.start();
-    this.silentIntervalCount = 0;
+  private restartScan(discovery: Discovery): Promise<void> {
+    if (++this.intervalsWithoutDuplicate < MAX_INTERVALS_WITHOUT_DUPLICATE) {
+      return discovery.changeFilter();
+    }
+    // Not used for every restart, because it makes BlueZ remove and add every device.
+    this.resetDuplicateDetection();
+    return discovery.forceRestart();
+  }
+
+  /** Only a duplicate proves that restarts take effect: a new device is reported without one. */
+  private detectDuplicate({ address, data }: Packet): void {
+    const key = `${address} ${Buffer.from(data).toString('hex')}`;
+    if (this.packetKeys.has(key)) this.resetDuplicateDetection();
+    this.packetKeys.add(key);
+  }
+
+  private resetDuplicateDetection(): void {
+    this.packetKeys.clear();
+    this.intervalsWithoutDuplicate = 0;
   }
 }

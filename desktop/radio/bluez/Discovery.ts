@@ -31,21 +31,37 @@ export class Discovery {
   }
 
   /** Sets a filter that differs from the previous one, which makes BlueZ restart a running scan. */
-  changeFilter(): Promise<void> {
-    const filter = [
-      ['Transport', ['s', 'le']],
+  changeFilter(transport: 'le' | 'auto' = 'le'): Promise<void> {
+    return this.setFilter([
+      ['Transport', ['s', transport]],
       ['DuplicateData', ['b', true]],
       ['RSSI', ['n', RSSI_THRESHOLDS[this.filterCount++ % RSSI_THRESHOLDS.length]]],
-    ];
-    return this.callAdapter('SetDiscoveryFilter', { signature: 'a{sv}', body: [filter] });
+    ]);
+  }
+
+  /**
+   * BlueZ merges the filters of all clients, so another client's can mask `changeFilter`. Ending
+   * the session, or briefly adding the classic transport, changes the merged filter in most cases.
+   */
+  async forceRestart(): Promise<void> {
+    await this.stop();
+    await this.start();
+    await this.changeFilter('auto');
+    await this.changeFilter('le');
   }
 
   async stop(): Promise<void> {
     try {
       await this.callAdapter('StopDiscovery');
+      // If a client disconnects with a filter still set, BlueZ interrupts another client's scan.
+      await this.setFilter([]);
     } catch {
       // The session has already ended, with the adapter's power, the daemon or the bus connection.
     }
+  }
+
+  private setFilter(entries: readonly unknown[]): Promise<void> {
+    return this.callAdapter('SetDiscoveryFilter', { signature: 'a{sv}', body: [entries] });
   }
 
   private callAdapter(member: string, parameters = {}): Promise<void> {

@@ -13,6 +13,13 @@ const ADAPTER_INDEXES = [0, 1];
 const USER_IDS = { ordinary: 1000, denied: 1001 };
 const SUCCESS_MARKER = 'command-succeeded';
 
+function formatPropertyCall(index: number, method: 'Get' | 'Set', property: string) {
+  return (
+    `dbus-send --system --print-reply --dest=org.bluez /org/bluez/hci${index} ` +
+    `org.freedesktop.DBus.Properties.${method} string:org.bluez.Adapter1 string:${property}`
+  );
+}
+
 type Qemu = Awaited<ReturnType<typeof startQemu>>;
 
 /** Debian's kernel, system bus and bluetoothd in QEMU, with two adapters in range of each other. */
@@ -82,21 +89,27 @@ export class Guest {
     this.controllers[index]?.unplug();
     this.controllers[index] = undefined;
     await this.repeatUntilSuccess(`test ! -e /sys/class/bluetooth/hci${index}`);
+    await this.repeatUntilSuccess(`! ${formatPropertyCall(index, 'Get', 'Powered')}`);
   }
 
   async setPowered(index: number, isPowered: boolean) {
     await this.repeatUntilSuccess(
-      `dbus-send --system --print-reply --dest=org.bluez /org/bluez/hci${index} ` +
-        `org.freedesktop.DBus.Properties.Set string:org.bluez.Adapter1 string:Powered variant:boolean:${isPowered}`,
+      `${formatPropertyCall(index, 'Set', 'Powered')} variant:boolean:${isPowered}`,
     );
     // A real controller stops when its driver closes it, but /dev/vhci does not pass that on.
     if (!isPowered) this.controllers[index]?.reset();
   }
 
+  /** Waits until bluetoothd reports a block, for which version 5.66 needs `--experimental`. */
   async setRfkillBlocked(index: number, isBlocked: boolean) {
     await this.runCommand(
       `echo ${Number(isBlocked)} | tee /sys/class/bluetooth/hci${index}/rfkill*/soft`,
     );
+    if (!isBlocked) return;
+    await this.repeatUntilSuccess(
+      `${formatPropertyCall(index, 'Get', 'PowerState')} | grep blocked`,
+    );
+    await this.repeatUntilSuccess(`${formatPropertyCall(index, 'Get', 'Powered')} | grep false`);
   }
 
   async stop() {

@@ -1,42 +1,32 @@
 import type { Duplex } from 'node:stream';
 
+import { CAPABILITIES_BY_OPCODE } from './controllerCapabilities';
+
 // Packet types, opcodes and layouts: Bluetooth Core Specification, volume 4, parts A and E.
 const COMMAND_PACKET = 0x01;
 const EVENT_PACKET = 0x04;
+const INQUIRY_COMPLETE_EVENT = 0x01;
 const COMMAND_COMPLETE_EVENT = 0x0e;
+const COMMAND_STATUS_EVENT = 0x0f;
 const LE_META_EVENT = 0x3e;
 const ADVERTISING_REPORT_SUBEVENT = 0x02;
 const STATUS_SUCCESS = 0x00;
+const COMMAND_CREDIT_COUNT = 1;
 const INTERVAL_UNIT_MS = 0.625;
+const INQUIRY_UNIT_MS = 1_280;
 /** Asks /dev/vhci for a new primary controller. */
 const CREATE_CONTROLLER_PACKET = Buffer.from([0xff, 0x00]);
 
 const OPCODES = {
+  inquiry: 0x0401,
+  cancelInquiry: 0x0402,
   reset: 0x0c03,
-  readLocalVersion: 0x1001,
-  readSupportedCommands: 0x1002,
-  readSupportedFeatures: 0x1003,
   readAddress: 0x1009,
-  readLeBufferSize: 0x2002,
-  readLeFeatures: 0x2003,
   setRandomAddress: 0x2005,
   setAdvertisingParameters: 0x2006,
-  readAdvertisingTxPower: 0x2007,
   setAdvertisingData: 0x2008,
   setAdvertisingEnable: 0x200a,
   setScanEnable: 0x200c,
-  readLeStates: 0x201c,
-};
-
-/** Describes a Bluetooth 4.0 controller that supports Low Energy only. */
-const CONSTANT_RESULTS = {
-  [OPCODES.readLocalVersion]: Buffer.from('06000006ffff0000', 'hex'),
-  [OPCODES.readSupportedCommands]: Buffer.alloc(64),
-  [OPCODES.readSupportedFeatures]: Buffer.from('0000000060000000', 'hex'),
-  [OPCODES.readLeBufferSize]: Buffer.from('1b0001', 'hex'),
-  [OPCODES.readLeFeatures]: Buffer.alloc(8),
-  [OPCODES.readAdvertisingTxPower]: Buffer.alloc(1),
-  [OPCODES.readLeStates]: Buffer.from('ffffffffff030000', 'hex'),
 };
 
 export const NON_CONNECTABLE_ADVERTISEMENT = 0x03;
@@ -58,6 +48,7 @@ export class VirtualController {
   private advertisingData = Buffer.alloc(0);
   private parameters = { intervalMs: 1_280, advertisingType: 0, isRandomAddress: false };
   private advertisingTimer: NodeJS.Timeout | undefined;
+  private inquiryTimer: NodeJS.Timeout | undefined;
   private isFilteringDuplicates = false;
   isScanning = false;
 
@@ -67,15 +58,14 @@ export class VirtualController {
     this.onTransmit = onTransmit;
     channel.on('data', (packet: Buffer) => {
       if (packet[0] !== COMMAND_PACKET) return;
-      const result = this.runCommand(packet.readUInt16LE(1), packet.subarray(4)) ?? [];
-      const commandCredits = 1;
-      const opcode = packet.subarray(1, 3);
-      this.sendEvent(COMMAND_COMPLETE_EVENT, [
-        commandCredits,
-        ...opcode,
-        STATUS_SUCCESS,
-        ...result,
-      ]);
+      const opcode = packet.readUInt16LE(1);
+      const result = this.runCommand(opcode, packet.subarray(4)) ?? [];
+      const header = [COMMAND_CREDIT_COUNT, ...packet.subarray(1, 3)];
+      if (opcode === OPCODES.inquiry) {
+        this.sendEvent(COMMAND_STATUS_EVENT, [STATUS_SUCCESS, ...header]);
+      } else {
+        this.sendEvent(COMMAND_COMPLETE_EVENT, [...header, STATUS_SUCCESS, ...result]);
+      }
     });
     channel.write(CREATE_CONTROLLER_PACKET);
   }
@@ -102,6 +92,7 @@ export class VirtualController {
   }
 
   reset() {
+    clearTimeout(this.inquiryTimer);
     this.setAdvertising(false);
     this.isScanning = false;
   }
@@ -115,6 +106,15 @@ export class VirtualController {
     switch (opcode) {
       case OPCODES.readAddress:
         return this.publicAddress;
+      case OPCODES.inquiry:
+        this.inquiryTimer = setTimeout(
+          () => this.sendEvent(INQUIRY_COMPLETE_EVENT, [STATUS_SUCCESS]),
+          parameters[3] * INQUIRY_UNIT_MS,
+        );
+        break;
+      case OPCODES.cancelInquiry:
+        clearTimeout(this.inquiryTimer);
+        break;
       case OPCODES.reset:
         this.reset();
         break;
@@ -140,7 +140,7 @@ export class VirtualController {
         this.reportedAddresses.clear();
         break;
     }
-    return CONSTANT_RESULTS[opcode];
+    return CAPABILITIES_BY_OPCODE[opcode];
   }
 
   private setAdvertising(isEnabled: boolean) {

@@ -12,7 +12,7 @@ export function createBeaconStep(minor: number, seconds: number) {
 export async function playScenario(installation: DesktopInstallation, steps: object[]) {
   const scenario = { format: 'beacon-scenario', version: 1, name: 'Test', steps };
   await writeFile(join(installation.directory, 'scenario.json'), JSON.stringify(scenario));
-  return installation.startBeacon(['play', 'scenario.json', '--json']).result;
+  return installation.startBeacon(['play', 'scenario.json', '--json']);
 }
 
 /** Returns the first transmission of each run of equal payloads. */
