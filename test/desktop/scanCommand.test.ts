@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
+import { RECORDING_HEADER } from '../../src/core/recording/RecordingWriter';
 import { FakeRadio } from '../support/FakeRadio';
 import { DOOR, LOBBY_ELEMENT_PREFIX } from './support/doorBeacon';
 import { runCliToEnd, startCli } from './support/startCli';
@@ -12,6 +13,7 @@ import { runCliToEnd, startCli } from './support/startCli';
 const OTHER_UUID = '00000000-0000-0000-0000-000000000001';
 const ADDRESS = 'AA:BB:CC:DD:EE:FF';
 const START_TIME = '2026-01-02T03:04:05.000Z';
+const EXISTING_TEXT = 'an earlier recording';
 const CLEAR_SCREEN_DOWN = '\u001B[0J';
 
 beforeEach(() => vi.useFakeTimers({ now: new Date(START_TIME) }));
@@ -38,6 +40,12 @@ function createRecordingPath() {
   const directory = mkdtempSync(join(tmpdir(), 'beacon-scan-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
   return join(directory, 'scan.csv');
+}
+
+function createExistingRecording() {
+  const path = createRecordingPath();
+  writeFileSync(path, EXISTING_TEXT);
+  return path;
 }
 
 describe('beacon scan', () => {
@@ -139,13 +147,39 @@ describe('beacon scan --record', () => {
     ]);
   });
 
-  it('leaves an earlier recording alone when the radio is unusable', async () => {
-    const path = createRecordingPath();
-    writeFileSync(path, 'earlier');
+  it('replaces an existing file', async () => {
+    const path = createExistingRecording();
+    const scan = await startScan(['--record', path]);
+    for (const minor of [7, 8]) {
+      scan.receiveBeacon({ minor });
+      await vi.advanceTimersByTimeAsync(1_000);
+    }
+    await scan.stop();
+    const lines = readFileSync(path, 'utf8').trim().split('\n');
+    expect(lines.map((line) => line.split(',')[3])).toEqual(['minor', '7', '8']);
+  });
+
+  it('writes only the header after a successful scan without sightings', async () => {
+    const path = createExistingRecording();
+    await (await startScan(['--record', path])).stop();
+    expect(readFileSync(path, 'utf8')).toBe(RECORDING_HEADER);
+  });
+
+  it('keeps an existing file when the scan does not start', async () => {
+    const path = createExistingRecording();
     const radio = new FakeRadio();
-    radio.setStatus({ bluetooth: 'off' });
+    vi.spyOn(radio, 'startScan').mockRejectedValue(new Error('The adapter is busy'));
     await runCliToEnd(['scan', '--record', path], { radio });
-    expect(readFileSync(path, 'utf8')).toBe('earlier');
+    expect(readFileSync(path, 'utf8')).toBe(EXISTING_TEXT);
+  });
+
+  it('keeps an existing file when the scan fails before its first sighting', async () => {
+    const path = createExistingRecording();
+    const scan = await startScan(['--record', path]);
+    await vi.advanceTimersByTimeAsync(1_000);
+    scan.radio.setStatus({ bluetooth: 'off' });
+    await scan.result;
+    expect(readFileSync(path, 'utf8')).toBe(EXISTING_TEXT);
   });
 
   it('fails before scanning when the file cannot be written', async () => {

@@ -6,5 +6,5 @@ export interface ScanOutput {
   addSighting?(sighting: Sighting): void;
   /** Called a few times a second. */
   flush?(): void;
-  close?(): void;
+  close?(hasScanFailed: boolean): void;
 }

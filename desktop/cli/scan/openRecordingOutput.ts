@@ -13,18 +13,32 @@ function runFileOperation<T>(operation: () => T): T {
   }
 }
 
+/** An existing file at `path` is left intact if the scan fails before its first sighting. */
 export function openRecordingOutput(path: string, clock: Clock): ScanOutput {
   const writer = new RecordingWriter(clock);
-  const descriptor = runFileOperation(() => openSync(path, 'w'));
-  const appendText = (text: string): void =>
-    runFileOperation(() => writeFileSync(descriptor, text));
+  const descriptor = runFileOperation(() => openSync(path, 'a'));
+  let hasWrittenHeader = false;
 
-  appendText(RECORDING_HEADER);
+  function writeRows(rows: string): void {
+    runFileOperation(() => {
+      // Writing by path truncates the file.
+      if (!hasWrittenHeader) writeFileSync(path, RECORDING_HEADER);
+      hasWrittenHeader = true;
+      writeFileSync(descriptor, rows);
+    });
+  }
+
+  function flush(): void {
+    const rows = writer.takeText();
+    if (rows) writeRows(rows);
+  }
+
   return {
     addSighting: (sighting) => writer.addSighting(sighting),
-    flush: () => appendText(writer.takeText()),
-    close: () => {
-      appendText(writer.takeText());
+    flush,
+    close(hasScanFailed) {
+      if (hasScanFailed) flush();
+      else writeRows(writer.takeText());
       closeSync(descriptor);
     },
   };

@@ -38,7 +38,6 @@ class ScanRun {
     const { clock, stderr } = this.context;
     const { seconds, expectedPair } = this.options;
     const completed = new Promise<Error | null>((resolve) => this.completion.subscribe(resolve));
-    // Checked first, so that an unusable radio does not erase an earlier recording.
     await session.access.requireAccess('scan');
     this.openOutputs();
     await this.startScan(session);
@@ -47,7 +46,7 @@ class ScanRun {
     const cancelFlushing = clock.setInterval(() => this.flushOutputs(), FLUSH_INTERVAL_MS);
     const failure = await waitWithTimeLimit(clock, seconds, [session.stopRequested, completed]);
     cancelFlushing();
-    for (const output of this.outputs.splice(0)) output.close?.();
+    for (const output of this.outputs.splice(0)) output.close?.(Boolean(failure));
     if (failure) throw failure;
 
     if (!expectedPair) return;
