@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { describeRadioContract } from '../contracts/radioContract';
@@ -58,6 +60,15 @@ describe('the noble driver', () => {
     const { errors } = await collectPackets(await computer.openRadio());
     computer.bindings.emit('scanStop');
     expect(errors).toMatchObject([{ message: 'The system ended the scan' }]);
+  });
+
+  it("does not attribute a replaced scan's end to the new scan", async () => {
+    const radio = await createComputer().openRadio();
+    await collectPackets(radio);
+    const { errors } = await collectPackets(radio);
+    // Lets the bindings' pending timers fire.
+    await sleep();
+    expect(errors).toEqual([]);
   });
 });
 

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Noble, Peripheral } from '@stoprocent/noble';
 
 import { withTimeout } from '../../../src/core/common/Clock';
@@ -9,6 +11,8 @@ import type { PacketScanner } from '../RadioDriver';
 
 const COMPANY_ID_LENGTH = 2;
 const CALL_TIMEOUT_MS = 5_000;
+/** On Windows one stop can emit "scanStop" twice, and the second must not end the next scan. */
+const DUPLICATE_STOP_DELAY_MS = 200;
 
 function encodePayload({ manufacturerData, serviceData }: Peripheral['advertisement']): Buffer {
   const elements = serviceData.map(({ uuid, data }) => encodeServiceElement(uuid, data));
@@ -55,5 +59,6 @@ export class NobleScanner implements PacketScanner {
     if (!this.listener) return;
     this.listener = null;
     await limitDuration(this.noble.stopScanningAsync());
+    await sleep(DUPLICATE_STOP_DELAY_MS);
   }
 }

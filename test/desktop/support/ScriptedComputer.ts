@@ -33,6 +33,8 @@ class ScriptedBindings extends EventEmitter {
   stopScanning() {
     this.isScanning = false;
     queueMicrotask(() => this.emit('scanStop'));
+    // The Windows binding emits it again when the watcher raises its Stopped event.
+    setTimeout(() => this.emit('scanStop'));
   }
 
   receive(fields: object, address = 'aa:bb:cc:dd:ee:ff') {
