@@ -9,6 +9,11 @@ import { writePrivateFile } from '../system/writePrivateFile';
 const BROWSER_FLAGS = [
   '--no-first-run',
   '--no-default-browser-check',
+  // Linux lists the window under this name instead of grouping it with the browser's own.
+  '--class=ble-beacon-simulator',
+  // The profile holds no password or cookie, so the browser need not ask to unlock a keychain.
+  '--password-store=basic',
+  '--use-mock-keychain',
   // Exempts the saved data from eviction when the disk runs low.
   '--unlimited-storage',
   // Scenarios and the stale timeout run on the page's timers, also while the window is hidden.
@@ -56,7 +61,8 @@ export async function launchBrowser(options: LaunchOptions): Promise<Browser> {
   );
 
   const args = [
-    `--app=${pathToFileURL(redirectPath).href}`,
+    // Chromium saves the window's bounds under this URL, and does not find a key that has a dot.
+    `--app=${pathToFileURL(redirectPath).href.replaceAll('.', '%2E')}`,
     `--user-data-dir=${profileDirectory}`,
     ...BROWSER_FLAGS,
     // Later launches restore the size that the user chose.

@@ -1,10 +1,12 @@
-import { homedir } from 'node:os';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { homedir, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { getProfileDirectory } from '../../desktop/window/dataDirectories';
 import { findChromium } from '../../desktop/window/findChromium';
+import { launchBrowser } from '../../desktop/window/launchBrowser';
 import { waitForWindowClose } from '../../desktop/window/waitForWindowClose';
 import { UserError } from '../../src/core/common/errors';
 import { systemClock } from '../../src/platform/systemClock';
@@ -31,6 +33,21 @@ describe('getProfileDirectory', () => {
     expect(getProfileDirectory('port-47821', browserPath)).toBe(
       join(homedir(), expectedRoot, 'ble-beacon-simulator/port-47821/profile'),
     );
+  });
+});
+
+describe('launchBrowser', () => {
+  it('passes an app URL without dots, so that Chromium restores the window bounds', async () => {
+    const directory = await mkdtemp(join(tmpdir(), 'beacon-browser-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const browserPath = join(directory, 'browser');
+    await writeFile(browserPath, '#!/bin/sh\nprintf %s "$1" >"$0-argument"', { mode: 0o755 });
+    const profileDirectory = join(directory, '.local');
+
+    const browser = await launchBrowser({ browserPath, profileDirectory, launchUrl: '' });
+    await browser.exited;
+
+    expect(await readFile(`${browserPath}-argument`, 'utf8')).toMatch(/^--app=file:[^.]+$/);
   });
 });
 

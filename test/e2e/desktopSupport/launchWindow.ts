@@ -1,4 +1,5 @@
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { delimiter, join } from 'node:path';
 
 import { chromium, expect, type Browser } from '@playwright/test';
 
@@ -16,7 +17,7 @@ interface WindowOptions {
   busAddress?: string;
 }
 
-/** Runs `node beacon.mjs window` with its data inside `installation`. */
+/** Runs `node beacon.mjs window` without access to the user's adapter, keychain or profile. */
 export async function startWindowCommand(
   installation: DesktopInstallation,
   options: WindowOptions,
@@ -25,9 +26,15 @@ export async function startWindowCommand(
   const { port = await findFreePort(), adapter, busAddress = missingBusAddress } = options;
   const debuggingPort = await findFreePort();
   const adapterArguments = adapter ? ['--adapter', adapter] : [];
+  // Without noble the app has no radio on macOS, where no bus address can redirect it.
+  await rm(join(installation.directory, 'node_modules'), { recursive: true, force: true });
   const beacon = installation.startBeacon(['window', '--port', `${port}`, ...adapterArguments], {
     HOME: installation.directory,
-    XDG_DATA_HOME: installation.directory,
+    XDG_DATA_HOME: undefined,
+    XDG_CONFIG_HOME: undefined,
+    XDG_CACHE_HOME: undefined,
+    // This directory holds a stand-in for the keychain tool of macOS.
+    PATH: `${__dirname}${delimiter}${process.env.PATH}`,
     DBUS_SYSTEM_BUS_ADDRESS: busAddress,
     DBUS_SESSION_BUS_ADDRESS: missingBusAddress,
     CHROMIUM_PATH: join(__dirname, 'headless-chromium'),
