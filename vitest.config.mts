@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     silent: 'passed-only',
+    // The default leaves a core idle, and many tests only wait for a socket or a process.
+    maxWorkers: availableParallelism() + 1,
     projects: [
       {
         test: {
