@@ -49,6 +49,7 @@ export function Banner(props: Props): ReactNode {
   return (
     <Row
       gap="none"
+      align={isCompact ? 'flex-start' : 'center'}
       style={[
         styles.banner,
         { backgroundColor: colors[background], borderColor: `${colors[foreground]}55` },

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useId, type ReactNode } from 'react';
@@ -88,7 +88,7 @@ export function RadioGroup<Value extends string>({
               style={rowStyles.row}
             >
               <Icon
-                icon={isChecked ? CircleDot : Circle}
+                icon={isChecked ? CircleCheck : Circle}
                 color={isChecked ? 'accent' : 'outline'}
               />
               <RowText title={option.label} subtitle={option.description} />

@@ -1,12 +1,14 @@
-import { useFocusEffect, type Href } from 'expo-router';
+import { useFocusEffect, useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useContext, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './Button';
+import { IsScreenFocusedContext } from './Dialog';
 import { Row } from './Flex';
 import { recoverFocus, setWindowTitle } from './host/appWindow';
 import { createEscapeKeyProps } from './host/keyHandlers';
+import { useSystemBack } from './host/useSystemBack';
 import { useIsCompact, useIsWide } from './layout';
 import { navigateBack } from './navigateBack';
 import { ScrollArea, ScrollListenerContext } from './ScrollArea';
@@ -15,9 +17,15 @@ import { Text } from './Text';
 import { CONTENT_COLUMN, SPACE } from './theme/metrics';
 import { createStyles } from './theme/useColors';
 import { Toolbar } from './Toolbar';
+import { ListTitleContext } from './VirtualList';
+
+/** A phone in landscape is below this height, and its keyboard covers half of that. */
+const FIXED_FOOTER_MIN_HEIGHT = 480;
 
 interface Props {
   readonly title: string;
+  /** For a title that the user wrote. With large text it takes the header, and `title` scrolls. */
+  readonly shortTitle?: string;
   /** The parent screen. It adds the Back button and the Escape key. */
   readonly backHref?: Href;
   /** Replaces the navigation of `backHref`. */
@@ -35,17 +43,30 @@ interface Props {
 
 /** The scaffold of every screen. The app's frame keeps it clear of system bars and the keyboard. */
 export function Screen(props: Props): ReactNode {
-  const { title, backHref, actions, subheader, footer, scroll = true, children } = props;
+  const {
+    title,
+    shortTitle,
+    backHref,
+    actions,
+    subheader,
+    footer,
+    scroll = true,
+    children,
+  } = props;
   const onBack = props.onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   const styles = useStyles();
   const isCompact = useIsCompact();
-  // With large text, fixed buttons would leave the content almost no height.
-  const isFooterScrolled = isCompact && scroll;
+  const isShort = useWindowDimensions().height < FIXED_FOOTER_MIN_HEIGHT;
+  // Fixed buttons would leave the content almost no height.
+  const isFooterScrolled = scroll && (isCompact || isShort);
+  const isTitleScrolled = isCompact && shortTitle !== undefined;
+  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const [isScrolled, setIsScrolled] = useState(false);
   const isListPane = useContext(IsListPaneContext);
   const screenRef = useRef<View>(null);
 
+  useSystemBack(props.onBack);
   useFocusEffect(
     useCallback(() => {
       if (isListPane) return;
@@ -54,43 +75,53 @@ export function Screen(props: Props): ReactNode {
     }, [isListPane, title]),
   );
 
+  const scrolledTitle = isTitleScrolled && (
+    <Text variant="heading" headingLevel={2}>
+      {title}
+    </Text>
+  );
   return (
-    <View ref={screenRef} tabIndex={-1} {...createEscapeKeyProps(onBack)} style={styles.screen}>
-      <Row gap="xs" style={[styles.column, styles.header]}>
-        <Row gap="none" style={styles.titleRow}>
-          {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
-          <Text
-            variant={isCompact ? 'heading' : 'title'}
-            headingLevel={1}
-            style={!onBack && styles.rootTitle}
-          >
-            {title}
-          </Text>
+    <IsScreenFocusedContext value={isFocused}>
+      <View ref={screenRef} tabIndex={-1} {...createEscapeKeyProps(onBack)} style={styles.screen}>
+        <Row gap="xs" style={[styles.column, styles.header]}>
+          <Row gap="none" style={styles.titleRow}>
+            {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+            <Text
+              variant={isCompact ? 'heading' : 'title'}
+              headingLevel={1}
+              style={!onBack && styles.rootTitle}
+            >
+              {isTitleScrolled ? shortTitle : title}
+            </Text>
+          </Row>
+          <Toolbar gap="none">{actions}</Toolbar>
         </Row>
-        <Toolbar gap="none">{actions}</Toolbar>
-      </Row>
-      {subheader && <View style={[styles.column, styles.subheader]}>{subheader}</View>}
-      <View style={[styles.headerRule, isScrolled && styles.visibleRule]} />
-      <ScrollListenerContext value={setIsScrolled}>
-        {scroll ? (
-          <ScrollArea contentContainerStyle={[styles.column, styles.content]}>
-            {children}
-            {isFooterScrolled && footer && <Row wrap>{footer}</Row>}
-          </ScrollArea>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-      </ScrollListenerContext>
-      {footer && !isFooterScrolled && (
-        <View style={styles.footer}>
-          <View style={[styles.column, styles.footerContent]}>
-            <Row wrap justify="flex-end" style={isWide && !isListPane && styles.wideFooterButtons}>
-              {footer}
-            </Row>
+        {subheader && <View style={[styles.column, styles.subheader]}>{subheader}</View>}
+        <View style={[styles.headerRule, isScrolled && styles.visibleRule]} />
+        <ScrollListenerContext value={setIsScrolled}>
+          {scroll ? (
+            <ScrollArea contentContainerStyle={[styles.column, styles.content]}>
+              {scrolledTitle}
+              {children}
+              {isFooterScrolled && footer && <Row wrap>{footer}</Row>}
+            </ScrollArea>
+          ) : (
+            <View style={styles.fill}>
+              <ListTitleContext value={scrolledTitle}>{children}</ListTitleContext>
+            </View>
+          )}
+        </ScrollListenerContext>
+        {footer && !isFooterScrolled && (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.footerContent]}>
+              <Row wrap justify="flex-end" style={isWide && styles.wideFooterButtons}>
+                {footer}
+              </Row>
+            </View>
           </View>
-        </View>
-      )}
-    </View>
+        )}
+      </View>
+    </IsScreenFocusedContext>
   );
 }
 
@@ -119,6 +150,7 @@ const useStyles = createStyles((colors) => ({
   rootTitle: { paddingLeft: SPACE.md },
   content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.xs },
   footer: { borderTopWidth: 1, borderColor: colors.hairline },
-  wideFooterButtons: { alignSelf: 'flex-end', minWidth: 200 },
+  // A fixed width, because Yoga gives a row of growing buttons all the width that is available.
+  wideFooterButtons: { alignSelf: 'flex-end', width: 320 },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { createFontStyle } from './host/typography';
+import { markLeftToRight } from './markLeftToRight';
 import type { ColorName } from './theme/palettes';
 import { useColors } from './theme/useColors';
 
@@ -36,6 +37,7 @@ export function Text({
   color = 'text',
   headingLevel,
   style,
+  children,
   ...textProps
 }: Props): ReactNode {
   const colors = useColors();
@@ -44,7 +46,9 @@ export function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
       style={[TEXT_STYLES[variant], styles.text, { color: colors[color] }, style]}
-    />
+    >
+      {typeof children === 'string' ? markLeftToRight(children) : children}
+    </NativeText>
   );
 }
 

@@ -3,6 +3,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Column, Row } from './Flex';
+import { createEnterKeyProps } from './host/keyHandlers';
 import { Icon } from './Icon';
 import { Text, TEXT_STYLES } from './Text';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './theme/metrics';
@@ -16,9 +17,13 @@ const VERBATIM = {
   spellCheck: false,
 } as const;
 
+const ASCII = { ...VERBATIM, keyboardType: Platform.select({ ios: 'ascii-capable' as const }) };
+
 const INPUT_PROPS_BY_KIND = {
   text: { autoComplete: 'off' },
-  code: { ...VERBATIM, keyboardType: Platform.select({ ios: 'ascii-capable' as const }) },
+  code: ASCII,
+  // A UUID is wider than most phones.
+  uuid: { ...ASCII, multiline: true },
   integer: { ...VERBATIM, inputMode: 'numeric' },
   decimal: { ...VERBATIM, inputMode: 'decimal' },
   // The number pads of iOS have no minus key.
@@ -39,7 +44,7 @@ export interface TextFieldProps extends TextInputProps {
   readonly error?: string;
   /** A unit or a derived value, at the end of the input. */
   readonly suffix?: string;
-  /** Called for Enter, and for the keyboard's return key. */
+  /** Called for Enter. On a phone, only if `enterKeyHint` is set. */
   readonly onSubmit?: () => void;
   readonly ref?: Ref<TextInput>;
 }
@@ -70,8 +75,9 @@ export function TextField({
   onFocus,
   onBlur,
   style,
-  ...inputProps
+  ...otherProps
 }: TextFieldProps): ReactNode {
+  const inputProps = { ...INPUT_PROPS_BY_KIND[kind], ...otherProps };
   const styles = useStyles();
   const colors = useColors();
   const descriptionId = useId();
@@ -88,15 +94,10 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={hasDescription ? descriptionId : undefined}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
-          {...INPUT_PROPS_BY_KIND[kind]}
-          {...(onSubmit && {
-            onSubmitEditing: () => onSubmit(),
-            enterKeyHint: 'done',
-            // A multiline input submits on Enter only if it also blurs.
-            blurOnSubmit: Boolean(inputProps.multiline),
-          })}
+          {...(onSubmit && createEnterKeyProps(onSubmit, inputProps.enterKeyHint))}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -152,6 +153,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     color: colors.text,
+    // With a line height, iOS draws an input's text off centre.
+    lineHeight: undefined,
     // The box draws the focus ring, so that it surrounds the suffix too.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,11 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from './host/ListCell';
 import { PanelRow } from './Panel';
 import { ScrollArea } from './ScrollArea';
 import { CONTENT_COLUMN, SPACE } from './theme/metrics';
+
+/** The title of the enclosing `Screen`, when it scrolls with the list. */
+export const ListTitleContext = createContext<ReactNode>(null);
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> {
   readonly items: readonly Item[];
@@ -23,7 +26,14 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' |
 
 export function VirtualList<Item>(props: Props<Item>): ReactNode {
   const { items, getKey, renderItem, header, footer, empty, panel = true, ...listProps } = props;
-  const headerView = header ? <View style={styles.header}>{header}</View> : null;
+  const title = useContext(ListTitleContext);
+  const headerView =
+    title || header ? (
+      <View style={styles.header}>
+        {title}
+        {header}
+      </View>
+    ) : null;
   const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
   return (
     <FlashList

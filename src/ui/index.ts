@@ -7,6 +7,7 @@ export { ConfirmProvider, useConfirm } from './ConfirmProvider';
 export { Dialog } from './Dialog';
 export { Display } from './Display';
 export { EmptyState } from './EmptyState';
+export { FieldPair } from './FieldPair';
 export { Column, Row } from './Flex';
 export { FormTextField } from './FormTextField';
 export { confirmBeforeUnload } from './host/appWindow';

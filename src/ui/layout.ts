@@ -1,16 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useFontScale } from './host/typography';
-import { WIDE_LAYOUT_MIN_WIDTH } from './theme/metrics';
+import { CONTENT_COLUMN, WIDE_LAYOUT_MIN_WIDTH } from './theme/metrics';
 
 const COMPACT_TEXT_WIDTH = 280;
 
-/** True from the width at which the side rail appears and list and detail stand side by side. */
+/** True where the side rail, the list and its detail fit side by side at the current text size. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return useWindowDimensions().width / Math.max(1, useFontScale()) >= WIDE_LAYOUT_MIN_WIDTH;
 }
 
 /** True when large text leaves too little width for a row, whose parts should then be stacked. */
 export function useIsCompact(): boolean {
-  return useWindowDimensions().width / useFontScale() < COMPACT_TEXT_WIDTH;
+  const contentWidth = Math.min(useWindowDimensions().width, CONTENT_COLUMN.maxWidth);
+  return contentWidth / useFontScale() < COMPACT_TEXT_WIDTH;
 }

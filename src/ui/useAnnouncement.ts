@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceText } from './host/announceText';
 
 /**
  * Has VoiceOver or TalkBack speak `text` whenever it changes. A browser ignores this call and
@@ -7,6 +8,6 @@ import { AccessibilityInfo } from 'react-native';
  */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text) announceText(text);
   }, [text]);
 }

@@ -18,7 +18,7 @@ async function renderScenario(subpath = '') {
 test('a scenario made from a group plays after the group is deleted', async () => {
   const app = await createLobbyApp();
   await renderApp(app, '/beacons/scenarios');
-  await pressControl('button', 'From a group');
+  await pressControl('button', /^From a group/);
   await pressControl('button', /^Enter and exit/);
   await act(() => app.libraryEditor.deleteGroup(app.group.id));
   await pressControl('button', 'Play');

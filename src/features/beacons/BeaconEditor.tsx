@@ -4,7 +4,6 @@ import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../core/beacon/fields';
 import { DuplicatePairError } from '../../core/library/LibraryEditor';
@@ -14,26 +13,20 @@ import {
   Button,
   Column,
   ErrorText,
+  FieldPair,
   FormTextField,
   navigateBack,
-  Row,
   Screen,
   useConfirm,
-  useFontScale,
   useUnsavedChangesGuard,
 } from '../../ui';
 import { CopyLinkButton } from '../links/CopyLinkButton';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { beaconFormSchema, formatInOtherBase, suggestNewBeacon, toFormValues } from './beaconForm';
+import { beaconFormSchema, suggestNewBeacon, toFormValues } from './beaconForm';
 import { BroadcastPanel } from './BroadcastPanel';
+import { IdentifierField } from './IdentifierField';
 import { MeasuredPowerField } from './MeasuredPowerField';
-
-const IDENTIFIER_FIELDS = [
-  { name: 'major', label: 'Major' },
-  { name: 'minor', label: 'Minor' },
-] as const;
-const MIN_IDENTIFIER_WIDTH = 136;
 
 interface Props {
   readonly group: BeaconGroup;
@@ -45,11 +38,6 @@ export const BeaconEditor = observer(function BeaconEditor({ group, beacon }: Pr
   const { broadcastCommands, library, libraryEditor } = useServices();
   const runCommand = useCommand();
   const confirm = useConfirm();
-  const identifierStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_IDENTIFIER_WIDTH * useFontScale(),
-  };
   const [suggestedBeacon] = useState(() => suggestNewBeacon(library.getBeacons(group.id)));
   const savedValues = toFormValues(beacon ?? suggestedBeacon);
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -130,20 +118,10 @@ export const BeaconEditor = observer(function BeaconEditor({ group, beacon }: Pr
           onSubmit={saveAndClose}
         />
         <Column gap="xs">
-          <Row wrap gap="md" align="flex-start">
-            {IDENTIFIER_FIELDS.map(({ name, label }) => (
-              <View key={name} style={identifierStyle}>
-                <FormTextField
-                  control={control}
-                  name={name}
-                  label={label}
-                  kind="integer"
-                  suffix={formatInOtherBase(values[name])}
-                  onSubmit={saveAndClose}
-                />
-              </View>
-            ))}
-          </Row>
+          <FieldPair>
+            <IdentifierField control={control} onSubmit={saveAndClose} name="major" label="Major" />
+            <IdentifierField control={control} onSubmit={saveAndClose} name="minor" label="Minor" />
+          </FieldPair>
           {pairError?.pairText === pairText && <ErrorText>{pairError.message}</ErrorText>}
         </Column>
       </Column>

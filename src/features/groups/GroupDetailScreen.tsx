@@ -26,10 +26,10 @@ import {
 } from '../../ui';
 import { BeaconRow } from '../beacons/BeaconRow';
 import { ScenarioTemplateList } from '../scenarios/ScenarioTemplateList';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { useExportGroups } from '../transfer/useExportGroups';
-import { MissingItemScreen } from './MissingItemScreen';
 
 const GroupDetail = observer(function GroupDetail({
   group,
@@ -92,6 +92,7 @@ const GroupDetail = observer(function GroupDetail({
   return (
     <Screen
       title={group.name}
+      shortTitle="Group"
       backHref="/beacons"
       scroll={false}
       actions={
@@ -141,5 +142,9 @@ const GroupDetail = observer(function GroupDetail({
 export const GroupDetailScreen = observer(function GroupDetailScreen(): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useServices().library.getGroup(groupId);
-  return group ? <GroupDetail key={groupId} group={group} /> : <MissingItemScreen noun="group" />;
+  return group ? (
+    <GroupDetail key={groupId} group={group} />
+  ) : (
+    <MissingItemScreen noun="group" listHref="/beacons" />
+  );
 });

@@ -16,9 +16,9 @@ import {
   Screen,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { MissingItemScreen } from './MissingItemScreen';
 
 function GroupForm({ group }: { readonly group: BeaconGroup | undefined }): ReactNode {
   const { libraryEditor, random } = useServices();
@@ -83,7 +83,7 @@ function GroupForm({ group }: { readonly group: BeaconGroup | undefined }): Reac
           control={control}
           name="proximityUuid"
           label="UUID"
-          kind="code"
+          kind="uuid"
           hint="Paste the proximity UUID that your app listens for, or generate a new one."
           onSubmit={submitForm}
         />
@@ -99,6 +99,7 @@ export const GroupEditorScreen = observer(function GroupEditorScreen(): ReactNod
   const { groupId } = useLocalSearchParams<{ groupId?: string }>();
   const { library } = useServices();
   const group = groupId === undefined ? undefined : library.getGroup(groupId);
-  if (groupId !== undefined && !group) return <MissingItemScreen noun="group" />;
+  if (groupId !== undefined && !group)
+    return <MissingItemScreen noun="group" listHref="/beacons" />;
   return <GroupForm key={groupId} group={group} />;
 });

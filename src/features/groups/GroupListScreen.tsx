@@ -73,7 +73,7 @@ export const GroupListScreen = observer(function GroupListScreen(): ReactNode {
               <Button
                 label="New group"
                 icon={Plus}
-                variant={hasGroups ? 'primary' : 'secondary'}
+                variant={hasGroups && !isOpen('/beacons/') ? 'primary' : 'secondary'}
                 onPress={() => openDetail('/beacons/new')}
                 grow
               />

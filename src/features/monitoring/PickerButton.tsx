@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Dialog, ListRow, Row, VirtualList } from '../../ui';
+import { Button, Dialog, ListRow, Row } from '../../ui';
 
 interface Props<Item> {
   /** The text of the button and the title of the dialog. */
@@ -25,14 +25,12 @@ export function PickerButton<Item extends { id: string }>(props: Props<Item>): R
       <Dialog
         visible={isOpen}
         title={label}
-        scroll={false}
         onClose={closeDialog}
         actions={<Button label="Cancel" onPress={closeDialog} />}
-      >
-        <VirtualList
-          items={items}
-          getKey={({ id }) => id}
-          renderItem={(item) => (
+        list={{
+          items,
+          getKey: ({ id }) => id,
+          renderItem: (item) => (
             <ListRow
               {...describeItem(item)}
               onPress={() => {
@@ -40,9 +38,9 @@ export function PickerButton<Item extends { id: string }>(props: Props<Item>): R
                 onSelect(item);
               }}
             />
-          )}
-        />
-      </Dialog>
+          ),
+        }}
+      />
     </Row>
   );
 }

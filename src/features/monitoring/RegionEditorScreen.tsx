@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { observer } from 'mobx-react-lite';
 
-import { EmptyState, Screen } from '../../ui';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useServices } from '../shell/useServices';
 import { RegionEditor } from './RegionEditor';
 
@@ -13,14 +12,5 @@ export const RegionEditorScreen = observer(function RegionEditorScreen() {
 
   const region = library.getRegion(regionId);
   if (region) return <RegionEditor key={region.id} region={region} />;
-  return (
-    <Screen title="Edit region" backHref="/monitoring">
-      <EmptyState
-        icon={MapPinOff}
-        tone="neutral"
-        title="This region no longer exists"
-        description="It was deleted here or on another device."
-      />
-    </Screen>
-  );
+  return <MissingItemScreen noun="region" listHref="/monitoring" />;
 });

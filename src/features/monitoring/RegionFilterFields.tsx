@@ -7,9 +7,8 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { uuidSchema } from '../../core/beacon/fields';
 import { formatPair, getUuidPrefix } from '../../core/beacon/identity';
 import type { RegionInput } from '../../core/library/model';
-import { Column, ErrorText, FormTextField, Text } from '../../ui';
-import { formatInOtherBase } from '../beacons/beaconForm';
-import { FieldPair } from '../scenarios/FieldPair';
+import { Column, ErrorText, FieldPair, FormTextField, Text } from '../../ui';
+import { IdentifierField } from '../beacons/IdentifierField';
 import { useServices } from '../shell/useServices';
 import { PickerButton } from './PickerButton';
 import type { RegionFormValues } from './regionForm';
@@ -27,25 +26,13 @@ export const RegionFilterFields = observer(function RegionFilterFields({
   form,
   error,
   onSubmit,
-}: Props) {
+}: Props): ReactNode {
   const { library } = useServices();
   const { control, setValue } = form;
-  const values = useWatch({ control });
-  const { data: uuid } = uuidSchema.safeParse(values.proximityUuid);
+  const { data: uuid } = uuidSchema.safeParse(useWatch({ control, name: 'proximityUuid' }));
   // An import can give several groups one UUID.
   const groups = library.groups.filter(({ proximityUuid }) => proximityUuid === uuid);
-
-  const renderIdentifierField = (name: 'major' | 'minor', label: string): ReactNode => (
-    <FormTextField
-      control={control}
-      name={name}
-      label={label}
-      kind="integer"
-      placeholder="Any"
-      suffix={formatInOtherBase(values[name] ?? '')}
-      onSubmit={onSubmit}
-    />
-  );
+  const identifierProps = { control, placeholder: 'Any', onSubmit };
 
   return (
     <>
@@ -54,7 +41,7 @@ export const RegionFilterFields = observer(function RegionFilterFields({
           control={control}
           name="proximityUuid"
           label="UUID"
-          kind="code"
+          kind="uuid"
           hint={
             groups[0]
               ? `The UUID of “${groups[0].name}”`
@@ -76,8 +63,8 @@ export const RegionFilterFields = observer(function RegionFilterFields({
       <Column gap="md">
         <Column gap="xs">
           <FieldPair>
-            {renderIdentifierField('major', 'Major')}
-            {renderIdentifierField('minor', 'Minor')}
+            <IdentifierField {...identifierProps} name="major" label="Major" />
+            <IdentifierField {...identifierProps} name="minor" label="Minor" />
           </FieldPair>
           <Text variant="caption" color="textSecondary">
             Both are optional. An empty field matches any value.

@@ -38,7 +38,6 @@ export const RegionList = observer(function RegionList() {
       label="Add region"
       icon={Plus}
       variant={isEditorOpen ? 'secondary' : 'primary'}
-      grow={regions.length > 0}
       disabled={isFull}
       onPress={() => openEditor('/monitoring/new')}
     />
@@ -59,12 +58,13 @@ export const RegionList = observer(function RegionList() {
     );
   }
   return (
-    <Screen title="Monitoring" scroll={false} footer={addButton}>
+    <Screen title="Monitoring" scroll={false}>
       <VirtualList
         items={regions}
         getKey={({ id }) => id}
         header={
           <>
+            {addButton}
             <MonitoringBanner />
             <Column gap="xs">
               <SectionLabel>

@@ -33,7 +33,6 @@ export const PermissionScreen = observer(function PermissionScreen(): ReactNode 
   const { access, notices, systemSettings } = useServices();
   const runCommand = useCommand();
   const blocker = access.getBlocker(activity);
-  const screenTitle = `Before you ${activity}`;
   const statusTitle = blocker ? BLOCKER_TITLES[blocker] : `Ready to ${activity}`;
   useAnnouncement(useIsFocused() ? statusTitle : null);
 
@@ -46,48 +45,47 @@ export const PermissionScreen = observer(function PermissionScreen(): ReactNode 
     }
   }
 
-  if (!blocker) {
-    return (
-      <Screen
-        title={screenTitle}
-        onBack={closeScreen}
-        footer={<Button label="Done" variant="primary" onPress={closeScreen} grow />}
-      >
-        <EmptyState
-          icon={Check}
-          title={statusTitle}
-          description="The app has what it needs. Go back and carry on."
+  const guide = blocker && BLOCKER_GUIDES[blocker];
+  const footer = blocker ? (
+    <>
+      <Button label="Check again" onPress={() => runCommand(checkAccess)} grow />
+      {blocker !== 'advertising-unsupported' && (
+        <Button
+          label="Open settings"
+          variant="primary"
+          onPress={() => runCommand(() => systemSettings.openPage(blocker))}
+          grow
         />
-      </Screen>
-    );
-  }
+      )}
+    </>
+  ) : (
+    <Button label="Done" variant="primary" onPress={closeScreen} grow />
+  );
 
-  const { icon, reason, remedy } = BLOCKER_GUIDES[blocker];
   return (
-    <Screen
-      title={screenTitle}
-      onBack={closeScreen}
-      footer={
-        <>
-          <Button label="Check again" onPress={() => runCommand(checkAccess)} grow />
-          {blocker !== 'advertising-unsupported' && (
-            <Button
-              label="Open settings"
-              variant="primary"
-              onPress={() => runCommand(() => systemSettings.openPage(blocker))}
-              grow
+    <Screen title={`Before you ${activity}`} onBack={closeScreen} footer={footer}>
+      <Column role="status" style={styles.content}>
+        {guide ? (
+          <>
+            <EmptyState
+              icon={guide.icon}
+              tone="warning"
+              title={statusTitle}
+              description={guide.reason}
             />
-          )}
-        </>
-      }
-    >
-      <Column style={styles.content}>
-        <EmptyState icon={icon} tone="warning" title={statusTitle} description={reason} />
-        <Section title="What to do">
-          <Panel padded>
-            <Text>{access.status.detail ?? remedy}</Text>
-          </Panel>
-        </Section>
+            <Section title="What to do">
+              <Panel padded>
+                <Text>{access.status.detail ?? guide.remedy}</Text>
+              </Panel>
+            </Section>
+          </>
+        ) : (
+          <EmptyState
+            icon={Check}
+            title={statusTitle}
+            description="The app has what it needs. Go back and carry on."
+          />
+        )}
       </Column>
     </Screen>
   );

@@ -6,10 +6,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { formatDbm } from '../../core/common/text';
 import { solveAppearAt, type AppearAtResult } from '../../core/scenario/appearAt';
 import { appearAtFormSchema } from '../../core/scenario/forms';
-import { Button, Dialog, Display, FormTextField, Text, useAnnouncement } from '../../ui';
+import { Button, Dialog, Display, FieldPair, FormTextField, Text, useAnnouncement } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { FieldPair } from './FieldPair';
 
 function formatMetres(distanceM: number): string {
   return `${distanceM.toLocaleString('en-US')} m`;

@@ -1,11 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { formatPair } from '../../core/beacon/identity';
 import type { StepBeacon } from '../../core/scenario/model';
 import { createStepBeacon } from '../../core/scenario/templates';
-import { Button, Dialog, ListRow, SPACE, Text, TextField, VirtualList } from '../../ui';
+import { Button, Dialog, ListRow, Text, TextField } from '../../ui';
 import { useServices } from '../shell/useServices';
 
 interface Props {
@@ -29,35 +28,28 @@ export const SavedBeaconDialog = observer(function SavedBeaconDialog({
   return (
     <Dialog
       title="Choose a saved beacon"
-      scroll={false}
       onClose={onClose}
       actions={<Button label="Cancel" onPress={onClose} />}
-    >
-      <View style={styles.search}>
-        <TextField label="Search" value={query} onChangeText={setQuery} />
-      </View>
-      <VirtualList
-        items={matches}
-        getKey={({ beacon }) => beacon.id}
-        renderItem={({ group, beacon, title }) => (
+      searchField={<TextField label="Search" value={query} onChangeText={setQuery} />}
+      list={{
+        items: matches,
+        getKey: ({ beacon }) => beacon.id,
+        renderItem: ({ group, beacon, title }) => (
           <ListRow
             title={title}
             subtitle={group.name}
             onPress={() => onChoose(createStepBeacon(group, beacon))}
           />
-        )}
-        empty={
-          <Text color="textSecondary">
-            {normalizedQuery
-              ? 'No beacon matches. Try fewer letters.'
-              : 'No beacons are saved yet. Cancel, and type the values in.'}
-          </Text>
-        }
-      />
+        ),
+      }}
+    >
+      {matches.length === 0 && (
+        <Text role="status" color="textSecondary">
+          {normalizedQuery
+            ? 'No beacon matches. Try fewer letters.'
+            : 'No beacons are saved yet. Cancel, and type the values in.'}
+        </Text>
+      )}
     </Dialog>
   );
-});
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -8,6 +8,7 @@ import { createDetailsFormSchema } from '../../core/scenario/forms';
 import type { StoredScenario } from '../../core/scenario/ScenarioStore';
 import {
   Button,
+  Column,
   FormTextField,
   navigateBack,
   Panel,
@@ -16,9 +17,9 @@ import {
   SwitchRow,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useServices } from '../shell/useServices';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
-import { ScenarioNotFound } from './ScenarioNotFound';
 import { useExclusiveCommand } from './useExclusiveCommand';
 
 function DetailsForm({ scenario }: { readonly scenario?: StoredScenario }): ReactNode {
@@ -67,28 +68,27 @@ function DetailsForm({ scenario }: { readonly scenario?: StoredScenario }): Reac
         />
       }
     >
-      <Panel padded>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          autoFocus={!scenario}
-          hint={
-            scenario && 'Links find a scenario by its name. After renaming it, copy its link again.'
-          }
-          onSubmit={onSubmit}
-        />
-      </Panel>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!scenario}
+        hint={
+          scenario && 'Links find a scenario by its name. After renaming it, copy its link again.'
+        }
+        onSubmit={onSubmit}
+      />
+
       <Section title="Repeat">
-        <Panel>
-          <SwitchRow
-            label="Repeat until stopped"
-            value={isEndless.value}
-            onValueChange={isEndless.onChange}
-          />
-        </Panel>
-        {!isEndless.value && (
-          <Panel padded>
+        <Column gap="lg">
+          <Panel>
+            <SwitchRow
+              label="Repeat until stopped"
+              value={isEndless.value}
+              onValueChange={isEndless.onChange}
+            />
+          </Panel>
+          {!isEndless.value && (
             <FormTextField
               control={control}
               name="repeatCount"
@@ -96,8 +96,8 @@ function DetailsForm({ scenario }: { readonly scenario?: StoredScenario }): Reac
               kind="integer"
               onSubmit={onSubmit}
             />
-          </Panel>
-        )}
+          )}
+        </Column>
       </Section>
     </Screen>
   );
@@ -109,5 +109,9 @@ export const ScenarioDetailsScreen = observer(function ScenarioDetailsScreen(): 
   const { scenarioStore } = useServices();
   if (scenarioId === undefined) return <DetailsForm />;
   const scenario = scenarioStore.getScenario(scenarioId);
-  return scenario ? <DetailsForm scenario={scenario} /> : <ScenarioNotFound />;
+  return scenario ? (
+    <DetailsForm scenario={scenario} />
+  ) : (
+    <MissingItemScreen noun="scenario" listHref={SCENARIOS_HREF} />
+  );
 });

@@ -27,7 +27,7 @@ function ScenarioPreview({ scenario, onBack, allowLeave }: PreviewProps): ReactN
 
   return (
     <Screen
-      title="Preview"
+      title="Import preview"
       onBack={onBack}
       scroll={false}
       footer={

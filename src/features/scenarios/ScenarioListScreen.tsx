@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import FileInput from 'lucide-react-native/icons/file-input';
+import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -8,6 +8,7 @@ import Route from 'lucide-react-native/icons/route';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
+import { formatCount } from '../../core/common/text';
 import { describeScenario } from '../../core/scenario/describe';
 import type { StoredScenario } from '../../core/scenario/ScenarioStore';
 import {
@@ -16,13 +17,15 @@ import {
   EmptyState,
   IconButton,
   ListRow,
+  Panel,
+  Row,
   Screen,
+  SectionLabel,
   StopIcon,
   VirtualList,
 } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { FooterToolbar } from './FooterToolbar';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
 import { TemplateDialog } from './TemplateDialog';
 
@@ -59,42 +62,43 @@ const ScenarioRow = observer(function ScenarioRow({
 });
 
 export const ScenarioListScreen = observer(function ScenarioListScreen(): ReactNode {
-  const { scenarioStore } = useServices();
+  const { scenarios } = useServices().scenarioStore;
   const [isTemplateDialogOpen, setIsTemplateDialogOpen] = useState(false);
   return (
-    <Screen
-      title="Scenarios"
-      backHref="/beacons"
-      scroll={false}
-      actions={
-        <Button
-          label="Import"
-          accessibilityLabel="Import scenario"
-          icon={FileInput}
-          variant="plain"
-          onPress={() => router.navigate(`${SCENARIOS_HREF}/import`)}
-        />
-      }
-      footer={
-        <FooterToolbar>
-          <Button
-            label="From a group"
-            icon={Layers}
-            grow
-            onPress={() => setIsTemplateDialogOpen(true)}
-          />
-          <Button
-            label="New scenario"
-            icon={Plus}
-            variant="primary"
-            grow
-            onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
-          />
-        </FooterToolbar>
-      }
-    >
+    <Screen title="Scenarios" backHref="/beacons" scroll={false}>
       <VirtualList
-        items={scenarioStore.scenarios}
+        items={scenarios}
+        header={
+          <>
+            <Row wrap>
+              <Button
+                label="New scenario"
+                icon={Plus}
+                variant="primary"
+                grow
+                onPress={() => router.navigate(`${SCENARIOS_HREF}/new`)}
+              />
+              <Button
+                label="Import"
+                accessibilityLabel="Import scenario"
+                icon={Import}
+                grow
+                onPress={() => router.navigate(`${SCENARIOS_HREF}/import`)}
+              />
+            </Row>
+            <Panel>
+              <ListRow
+                icon={Layers}
+                title="From a group"
+                subtitle="Make one from a template"
+                onPress={() => setIsTemplateDialogOpen(true)}
+              />
+            </Panel>
+            {scenarios.length > 0 && (
+              <SectionLabel>{formatCount(scenarios.length, 'scenario')}</SectionLabel>
+            )}
+          </>
+        }
         getKey={(scenario) => scenario.id}
         renderItem={(scenario) => <ScenarioRow scenario={scenario} />}
         empty={

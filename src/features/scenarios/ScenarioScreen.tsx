@@ -17,24 +17,22 @@ import { createFileName } from '../../core/system/createFileName';
 import {
   Banner,
   Button,
+  Column,
   EmptyState,
-  IconButton,
   navigateBack,
   Row,
   Screen,
   SectionLabel,
-  Text,
+  Toolbar,
   useConfirm,
-  useIsCompact,
   VirtualList,
 } from '../../ui';
 import { CopyLinkButton } from '../links/CopyLinkButton';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { FooterToolbar } from './FooterToolbar';
 import { PlayerDisplay } from './PlayerDisplay';
 import { getScenarioHref, getStepHref, SCENARIOS_HREF } from './routes';
-import { ScenarioNotFound } from './ScenarioNotFound';
 import { StepRow } from './StepRow';
 import { useFollowMovedStep } from './useFollowMovedStep';
 
@@ -46,7 +44,7 @@ function openDetailsEditor(scenarioId: string): void {
   router.navigate(`${getScenarioHref(scenarioId)}/edit`);
 }
 
-function HeaderActions({ scenario }: Props): ReactNode {
+function DeleteButton({ scenario }: Props): ReactNode {
   const { scenarioStore } = useServices();
   const runCommand = useCommand();
   const confirm = useConfirm();
@@ -64,14 +62,12 @@ function HeaderActions({ scenario }: Props): ReactNode {
   }
 
   return (
-    <>
-      <IconButton
-        label="Edit scenario"
-        icon={Pencil}
-        onPress={() => openDetailsEditor(scenario.id)}
-      />
-      <IconButton label="Delete scenario" icon={Trash} onPress={() => runCommand(deleteScenario)} />
-    </>
+    <Button
+      label="Delete scenario"
+      icon={Trash}
+      variant="danger"
+      onPress={() => runCommand(deleteScenario)}
+    />
   );
 }
 
@@ -100,11 +96,10 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
   const { scenarioId } = useLocalSearchParams<{ scenarioId: string }>();
   const { scenarioPlayer, scenarioStore } = useServices();
   const runCommand = useCommand();
-  const isCompact = useIsCompact();
   const [expandedStepKey, setExpandedStepKey] = useState<number | null>(null);
   const scenario = scenarioStore.getScenario(scenarioId);
   const listRef = useFollowMovedStep(scenario?.steps ?? [], expandedStepKey);
-  if (!scenario) return <ScenarioNotFound />;
+  if (!scenario) return <MissingItemScreen noun="scenario" listHref={SCENARIOS_HREF} />;
 
   const playback =
     scenarioPlayer.playback?.scenarioId === scenarioId ? scenarioPlayer.playback : null;
@@ -112,30 +107,40 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
   const isFull = scenario.steps.length >= MAX_STEP_COUNT;
   return (
     <Screen
-      // At a large text size a long name would fill the fixed header, so it scrolls with the list.
-      title={isCompact ? 'Scenario' : scenario.name}
+      title={scenario.name}
+      shortTitle="Scenario"
       backHref={SCENARIOS_HREF}
       scroll={false}
-      actions={<HeaderActions scenario={scenario} />}
+      actions={
+        <Button
+          label="Edit"
+          accessibilityLabel="Edit scenario"
+          icon={Pencil}
+          variant="plain"
+          onPress={() => openDetailsEditor(scenarioId)}
+        />
+      }
       footer={
-        <FooterToolbar>
-          <Button
-            label="Add step"
-            icon={Plus}
-            variant={hasSteps ? 'secondary' : 'primary'}
-            grow
-            disabled={isFull}
-            onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
-          />
-          <Button
-            label={playback ? 'Restart' : 'Play'}
-            icon={playback ? RotateCcw : Play}
-            variant={playback ? 'secondary' : 'primary'}
-            grow
-            disabled={!hasSteps}
-            onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
-          />
-        </FooterToolbar>
+        <Column fill>
+          <Toolbar>
+            <Button
+              label="Add step"
+              icon={Plus}
+              variant={hasSteps ? 'secondary' : 'primary'}
+              grow
+              disabled={isFull}
+              onPress={() => router.navigate(getStepHref(scenarioId, 'new'))}
+            />
+            <Button
+              label={playback ? 'Restart' : 'Play'}
+              icon={playback ? RotateCcw : Play}
+              variant={playback ? 'secondary' : 'primary'}
+              grow
+              disabled={!hasSteps}
+              onPress={() => runCommand(() => scenarioPlayer.play(scenarioId, scenario))}
+            />
+          </Toolbar>
+        </Column>
       }
     >
       <VirtualList
@@ -143,24 +148,18 @@ export const ScenarioScreen = observer(function ScenarioScreen(): ReactNode {
         items={scenario.steps}
         getKey={(step) => String(step.key)}
         header={
-          <>
-            {isCompact && (
-              <Text variant="heading" headingLevel={2}>
-                {scenario.name}
-              </Text>
-            )}
-            {hasSteps && (
-              <>
-                <PlayerDisplay scenario={scenario} playback={playback} />
-                {playback && playback.scenario !== scenario && (
-                  <Banner tone="neutral" title="Restart to play your changes" />
-                )}
-                <ScenarioActions scenario={scenario} />
-                <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
-              </>
-            )}
-          </>
+          hasSteps && (
+            <>
+              <PlayerDisplay scenario={scenario} playback={playback} />
+              {playback && playback.scenario !== scenario && (
+                <Banner tone="neutral" title="Restart to play your changes" />
+              )}
+              <ScenarioActions scenario={scenario} />
+              <SectionLabel>{isFull ? 'Steps · limit reached' : 'Steps'}</SectionLabel>
+            </>
+          )
         }
+        footer={<DeleteButton scenario={scenario} />}
         empty={
           <EmptyState
             icon={ListPlus}

@@ -8,10 +8,18 @@ import {
   type StepFormValues,
 } from '../../core/scenario/forms';
 import type { StepBeacon } from '../../core/scenario/model';
-import { Button, FormTextField, Panel, Section, SegmentedControl } from '../../ui';
-import { formatInOtherBase } from '../beacons/beaconForm';
+import {
+  Button,
+  Column,
+  FieldPair,
+  FormTextField,
+  Panel,
+  Row,
+  Section,
+  SegmentedControl,
+} from '../../ui';
+import { IdentifierField } from '../beacons/IdentifierField';
 import { AppearAtField } from './AppearAtField';
-import { FieldPair } from './FieldPair';
 import { SavedBeaconDialog } from './SavedBeaconDialog';
 
 const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
@@ -27,7 +35,7 @@ interface Props {
 
 export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Props): ReactNode {
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  const [powerMode, major, minor] = useWatch({ control, name: ['powerMode', 'major', 'minor'] });
+  const powerMode = useWatch({ control, name: 'powerMode' });
   const fieldProps = { control, onSubmit };
 
   function fillFields(beacon: StepBeacon): void {
@@ -40,27 +48,17 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
   return (
     <>
       <Section title="Beacon">
-        <Panel padded>
-          <Button label="Use a saved beacon" icon={List} onPress={() => setIsChooserOpen(true)} />
+        <Column gap="lg">
+          <Row>
+            <Button label="Use a saved beacon" icon={List} onPress={() => setIsChooserOpen(true)} />
+          </Row>
           <FormTextField {...fieldProps} name="label" label="Label" />
-          <FormTextField {...fieldProps} name="proximityUuid" label="UUID" kind="code" multiline />
+          <FormTextField {...fieldProps} name="proximityUuid" label="UUID" kind="uuid" />
           <FieldPair>
-            <FormTextField
-              {...fieldProps}
-              name="major"
-              label="Major"
-              kind="integer"
-              suffix={formatInOtherBase(major)}
-            />
-            <FormTextField
-              {...fieldProps}
-              name="minor"
-              label="Minor"
-              kind="integer"
-              suffix={formatInOtherBase(minor)}
-            />
+            <IdentifierField {...fieldProps} name="major" label="Major" />
+            <IdentifierField {...fieldProps} name="minor" label="Minor" />
           </FieldPair>
-        </Panel>
+        </Column>
       </Section>
       <Section
         title="Measured power at 1 m"

@@ -11,17 +11,17 @@ import {
 import type { StoredScenario } from '../../core/scenario/ScenarioStore';
 import {
   Button,
+  Column,
+  FieldPair,
   FormTextField,
   navigateBack,
-  Panel,
   Screen,
   SegmentedControl,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useServices } from '../shell/useServices';
-import { FieldPair } from './FieldPair';
-import { getScenarioHref } from './routes';
-import { ScenarioNotFound } from './ScenarioNotFound';
+import { getScenarioHref, SCENARIOS_HREF } from './routes';
 import { StepBeaconFields } from './StepBeaconFields';
 import { useExclusiveCommand } from './useExclusiveCommand';
 
@@ -89,7 +89,7 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
         />
       }
     >
-      <Panel padded>
+      <Column gap="lg">
         <SegmentedControl
           label="Kind of step"
           options={KIND_OPTIONS}
@@ -114,7 +114,7 @@ function StepForm({ scenario, initialIndex }: Props): ReactNode {
             onSubmit={onSubmit}
           />
         </FieldPair>
-      </Panel>
+      </Column>
       {kind.value === 'beacon' && <StepBeaconFields form={form} onSubmit={onSubmit} />}
     </Screen>
   );
@@ -128,10 +128,11 @@ export function StepEditorScreen(): ReactNode {
   const { scenarioStore } = useServices();
   // A snapshot, so that the form stays on its step when a save changes the numbering.
   const [scenario] = useState(() => scenarioStore.getScenario(scenarioId));
-  if (!scenario) return <ScenarioNotFound />;
+  if (!scenario) return <MissingItemScreen noun="scenario" listHref={SCENARIOS_HREF} />;
   if (stepNumber === 'new')
     return <StepForm scenario={scenario} initialIndex={scenario.steps.length} />;
   const stepIndex = Number(stepNumber) - 1;
-  if (!scenario.steps[stepIndex]) return <ScenarioNotFound subject="step" />;
+  if (!scenario.steps[stepIndex])
+    return <MissingItemScreen noun="step" listHref={getScenarioHref(scenarioId)} />;
   return <StepForm scenario={scenario} initialIndex={stepIndex} />;
 }

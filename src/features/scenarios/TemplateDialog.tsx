@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
 import { formatCount } from '../../core/common/text';
-import { Button, Dialog, ListRow, Text, VirtualList } from '../../ui';
+import { Button, Dialog, ListRow, Text } from '../../ui';
 import { useServices } from '../shell/useServices';
 import { ScenarioTemplateList } from './ScenarioTemplateList';
 
@@ -28,23 +28,27 @@ export const TemplateDialog = observer(function TemplateDialog({
   if (groups.length === 0) {
     return (
       <Dialog {...dialogProps} title="No group has beacons yet">
-        <Text>Add a beacon to a group first, or write the steps yourself in a new scenario.</Text>
+        <Text color="textSecondary">
+          Add a beacon to a group first, or write the steps yourself in a new scenario.
+        </Text>
       </Dialog>
     );
   }
   return (
-    <Dialog {...dialogProps} title="Choose a group" scroll={false}>
-      <VirtualList
-        items={groups}
-        getKey={({ id }) => id}
-        renderItem={({ id, name }) => (
+    <Dialog
+      {...dialogProps}
+      title="Choose a group"
+      list={{
+        items: groups,
+        getKey: ({ id }) => id,
+        renderItem: ({ id, name }) => (
           <ListRow
             title={name}
             subtitle={formatCount(library.getBeaconCount(id), 'beacon')}
             onPress={() => setChosenGroupId(id)}
           />
-        )}
-      />
-    </Dialog>
+        ),
+      }}
+    />
   );
 });

@@ -36,7 +36,7 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
     return (
       <Row>
         <LiveIndicator />
-        <Text variant="captionStrong" color="accent" style={styles.fill}>
+        <Text role="status" variant="captionStrong" color="accent" style={styles.fill}>
           On air {formatPair(beacon)}
         </Text>
         <IconButton label="Stop broadcast" icon={StopIcon} onPress={stopBroadcast} />
@@ -47,11 +47,11 @@ function BroadcastSummary({ broadcast }: { readonly broadcast: Broadcast }): Rea
     <Row gap="md">
       <LiveIndicator />
       <Column gap="none" fill>
-        <Text variant="bodyStrong">
+        <Text role="status" variant="bodyStrong" numberOfLines={1}>
           <Text variant="legend" color="accent">
             On air
           </Text>
-          {`  ${label}`}
+          {`\u00A0 ${label}`}
         </Text>
         <Text variant="monoCaption" color="accent">
           {formatPair(beacon)} · {formatDbm(beacon.measuredPower)}

@@ -5,7 +5,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -26,6 +26,12 @@ export const TABS: readonly { name: string; label: string; icon: LucideIcon }[] 
   { name: 'log', label: 'Log', icon: ScrollText },
   { name: 'settings', label: 'Settings', icon: Settings },
 ];
+
+const TAB_LIST_PROPS: ViewProps = {
+  // On iOS the roles `tablist` and `tab` set no trait. Android rejects `tabbar`.
+  ...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' }),
+  ...ARROW_KEY_PROPS,
+};
 
 interface Props {
   readonly variant: 'bar' | 'rail';
@@ -73,12 +79,7 @@ export function TabBar({ variant, selectedName, onSelect }: Props): ReactNode {
         style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
       >
         <ScrollView>
-          <View
-            role="tablist"
-            aria-orientation="vertical"
-            {...ARROW_KEY_PROPS}
-            style={styles.railTabs}
-          >
+          <View aria-orientation="vertical" {...TAB_LIST_PROPS} style={styles.railTabs}>
             {tabs}
           </View>
         </ScrollView>
@@ -86,8 +87,14 @@ export function TabBar({ variant, selectedName, onSelect }: Props): ReactNode {
     );
   }
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" {...ARROW_KEY_PROPS} style={styles.barTabs}>
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View {...TAB_LIST_PROPS} style={styles.barTabs}>
         {tabs}
       </View>
     </View>

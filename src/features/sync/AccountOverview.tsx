@@ -7,17 +7,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { Owner } from '../../core/sync/Ownership';
 import type { SyncLoop } from '../../core/sync/SyncLoop';
-import {
-  Button,
-  ErrorText,
-  ListRow,
-  Panel,
-  Row,
-  Screen,
-  Section,
-  Text,
-  useConfirm,
-} from '../../ui';
+import { Button, Column, ErrorText, ListRow, Panel, Screen, Section, useConfirm } from '../../ui';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { RejectedRowsDialog } from './RejectedRowsDialog';
@@ -42,7 +32,7 @@ export const AccountOverview = observer(function AccountOverview({ user, loop }:
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete your account?',
-      message: `To confirm, enter the code that will be sent to ${user.email}.`,
+      message: `${DELETION_EFFECT} To confirm, enter the code that will be sent to ${user.email}.`,
       confirmLabel: 'Send code',
     });
     if (isConfirmed) deletion.startCall(() => account.requestDeletionCode());
@@ -62,34 +52,26 @@ export const AccountOverview = observer(function AccountOverview({ user, loop }:
           />
         )}
       </Panel>
-      <Section title="This device">
-        <Panel padded>
-          <Text color="textSecondary">
-            Signing out keeps your data here. Unsent changes go out when you sign in again.
-          </Text>
-          <Row>
-            <Button
-              label="Sign out"
-              icon={LogOut}
-              onPress={() => runCommand(() => account.signOut())}
-            />
-          </Row>
-        </Panel>
+      <Section
+        title="This device"
+        note="Signing out keeps your data here. Unsent changes go out when you sign in again."
+      >
+        <Button
+          label="Sign out"
+          icon={LogOut}
+          onPress={() => runCommand(() => account.signOut())}
+        />
       </Section>
-      <Section title="All devices">
-        <Panel padded>
-          <Text color="textSecondary">{DELETION_EFFECT}</Text>
-          <Row>
-            <Button
-              label="Delete account"
-              icon={Trash}
-              busy={deletion.isPending}
-              onPress={() => runCommand(confirmDeletion)}
-            />
-          </Row>
-          {deletion.error !== undefined && <ErrorText>{deletion.error}</ErrorText>}
-        </Panel>
-      </Section>
+      <Column>
+        <Button
+          label="Delete account"
+          icon={Trash}
+          variant="danger"
+          busy={deletion.isPending}
+          onPress={() => runCommand(confirmDeletion)}
+        />
+        {deletion.error !== undefined && <ErrorText>{deletion.error}</ErrorText>}
+      </Column>
       {isRejectedListOpen && <RejectedRowsDialog onClose={() => setIsRejectedListOpen(false)} />}
     </Screen>
   );

@@ -73,6 +73,7 @@ export function CodeStep({ email, submitLabel, warning, onSubmit, onResend }: Pr
         hint={`${CODE_LENGTH} digits`}
         error={submission.error}
         autoFocus
+        enterKeyHint="go"
         onChange={submission.clearError}
         onSubmit={submitForm}
       />

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { getRowKey } from '../../core/sync/syncRow';
-import { Button, Dialog, ListRow, Text, VirtualList } from '../../ui';
+import { Button, Dialog, ListRow, Text } from '../../ui';
 import { useServices } from '../shell/useServices';
 import { describeRow } from './describeRow';
 
@@ -15,20 +15,17 @@ export const RejectedRowsDialog = observer(function RejectedRowsDialog({
   return (
     <Dialog
       title="Items not synced"
-      scroll={false}
       onClose={onClose}
       actions={<Button label="Close" onPress={onClose} />}
+      list={{
+        items: replica.outbox.listRejectedRows(),
+        getKey: ({ row }) => getRowKey(row),
+        renderItem: ({ row, reason }) => <ListRow title={describeRow(row)} subtitle={reason} />,
+      }}
     >
-      <VirtualList
-        items={replica.outbox.listRejectedRows()}
-        getKey={({ row }) => getRowKey(row)}
-        renderItem={({ row, reason }) => <ListRow title={describeRow(row)} subtitle={reason} />}
-        header={
-          <Text color="textSecondary">
-            These stay on this device. Editing one, or Sync now, sends it again.
-          </Text>
-        }
-      />
+      <Text color="textSecondary">
+        These stay on this device. Editing one, or Sync now, sends it again.
+      </Text>
     </Dialog>
   );
 });

@@ -50,6 +50,7 @@ export function SignInStep(): ReactNode {
         label="E-mail address"
         kind="email"
         hint="You get a one-time code. The first sign-in creates your account."
+        enterKeyHint="send"
         onSubmit={submitForm}
       />
     </Screen>

@@ -8,6 +8,11 @@ textarea {
   text-rendering: geometricPrecision;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Inside the control, so that a panel that clips its rows does not clip the ring. */
 :where(button, [role], input[type='range']):focus-visible {
   outline-style: solid;
@@ -40,4 +45,14 @@ textarea {
   border-radius: 4px;
   appearance: none;
   background: var(--fill-color);
+}
+
+.pulse {
+  animation: pulse 900ms ease-in-out infinite alternate;
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.45;
+  }
 }

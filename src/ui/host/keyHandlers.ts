@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import type { TextInputProps, ViewProps } from 'react-native';
 
 type CreateKeyProps = (onKey: (() => void) | undefined) => ViewProps;
 
@@ -6,3 +6,15 @@ type CreateKeyProps = (onKey: (() => void) | undefined) => ViewProps;
 export const createSpaceKeyProps: CreateKeyProps = () => ({});
 export const createEscapeKeyProps: CreateKeyProps = (onKey) => ({ onAccessibilityEscape: onKey });
 export const ARROW_KEY_PROPS: ViewProps = {};
+
+/**
+ * The return key submits only if `enterKeyHint` says so. Otherwise it is Done and closes the
+ * keyboard, which covers the rest of the form. iOS puts that key above a number pad.
+ */
+export function createEnterKeyProps(
+  onSubmit: () => void,
+  enterKeyHint: TextInputProps['enterKeyHint'],
+): TextInputProps {
+  if (enterKeyHint === undefined) return { enterKeyHint: 'done', submitBehavior: 'blurAndSubmit' };
+  return { onSubmitEditing: () => onSubmit(), submitBehavior: 'submit' };
+}

@@ -43,3 +43,14 @@ export const ARROW_KEY_PROPS: DOMAttributes<Element> = {
     nextOption?.click();
   },
 };
+
+/** Not `onSubmitEditing`: react-native-web calls that for a multiline input only if it also blurs. */
+export function createEnterKeyProps(onSubmit: () => void): DOMAttributes<Element> {
+  return {
+    onKeyPress(event) {
+      if (event.key !== 'Enter' || event.nativeEvent.isComposing) return;
+      event.preventDefault();
+      onSubmit();
+    },
+  };
+}

@@ -1,15 +1,28 @@
+import { useSyncExternalStore } from 'react';
 import type { TextStyle } from 'react-native';
 
 import type { FontName } from '../theme/fonts';
 
 const DEFAULT_REM_SIZE = 16;
 
-// Read once: getComputedStyle forces a style calculation, and every icon asks for the scale.
-let fontScale: number | undefined;
+/** No event reports a new default font size, but it resizes this element. */
+const remProbe = document.body.appendChild(document.createElement('div'));
+remProbe.style.cssText = 'position: absolute; width: 1rem';
 
-function getFontScale(): number {
-  fontScale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_REM_SIZE;
-  return fontScale;
+const listeners = new Set<() => void>();
+// Cached, because measuring forces a layout and every icon reads the scale.
+let fontScale = remProbe.clientWidth / DEFAULT_REM_SIZE || 1;
+
+new ResizeObserver(() => {
+  // The width is 0 while the document is not rendered.
+  if (remProbe.clientWidth === 0) return;
+  fontScale = remProbe.clientWidth / DEFAULT_REM_SIZE;
+  listeners.forEach((listener) => listener());
+}).observe(remProbe);
+
+function subscribeToFontScale(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 /** Sizes are in rem, so that text follows the browser's default font size. */
@@ -21,4 +34,6 @@ export function createFontStyle(font: FontName, size: number, lineHeight: number
   } as unknown as TextStyle;
 }
 
-export const useFontScale: () => number = getFontScale;
+export function useFontScale(): number {
+  return useSyncExternalStore(subscribeToFontScale, () => fontScale);
+}

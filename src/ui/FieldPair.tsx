@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row, useFontScale } from '../../ui';
+import { Row } from './Flex';
+import { useFontScale } from './host/typography';
 
 const MIN_FIELD_WIDTH = 136;
 
