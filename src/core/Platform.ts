@@ -4,6 +4,7 @@ import type { LinkSource } from './links/LinkSource';
 import type { LogStorage } from './log/LogStorage';
 import type { RegionMonitor } from './monitoring/RegionMonitor';
 import type { Radio } from './radio/Radio';
+import type { RecordingStorage } from './recording/RecordingStorage';
 import type { Storage } from './storage/Storage';
 import type { SyncPlatform } from './sync/SyncPlatform';
 import type { AppLifecycle } from './system/AppLifecycle';
@@ -17,6 +18,7 @@ export interface Platform {
   readonly random: Random;
   readonly storage: Storage;
   readonly logStorage: LogStorage;
+  readonly recordingStorage: RecordingStorage;
   readonly radio: Radio;
   readonly lifecycle: AppLifecycle;
   readonly files: Files;

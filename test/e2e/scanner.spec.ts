@@ -100,6 +100,17 @@ test('beside the list, Back closes the detail however many rows were opened', as
   await expect(getHeading(desktop, 'No beacon selected')).toBeVisible();
 });
 
+test('a running recording survives a relaunch', async ({ lab, user }) => {
+  const phone = await lab.openDevice({ name: 'A' });
+  lab.addFixedBeacons([PAYLOADS.door]);
+  await startScan(user, phone);
+  await user.activate(getButton(phone, 'Record'));
+  await expect(phone.page.getByText(/^\d{2,} of up to 200,000 packets/)).toBeVisible();
+  await phone.relaunch('/scan');
+  const { text } = await downloadFile(user, phone, 'Share recording');
+  expect(new RecordingReader().readChunk(text)[0].sighting).toMatchObject({ major: 1, minor: 7 });
+});
+
 test('a shared recording replays as the dashboard showed it', async ({ lab, user }) => {
   const phone = await lab.openDevice({ name: 'A' });
   lab.addFixedBeacons([PAYLOADS.door]);

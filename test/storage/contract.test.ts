@@ -1,9 +1,8 @@
 import { vi } from 'vitest';
 
-import { createStorages } from '../../src/platform/storage/createStorages';
 import { describeStorageContract } from '../contracts/storageContract';
 import { MemoryLogStorage, MemoryStorage } from '../support/MemoryStorage';
-import { createDatabaseName, openIndexedDb, openSqlite } from './drivers';
+import { createDatabaseName, createStorages, openIndexedDb, openSqlite } from './drivers';
 import { Sqlite } from './sqlite';
 
 function setMethodFailing(prototype, methodName: string, isFailing: boolean) {

@@ -1,12 +1,11 @@
 import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { createStorages } from '../../src/platform/storage/createStorages';
 import { createRawRecord, fetchRows } from '../../src/platform/storage/rawRecords';
 import { defineDatabase } from '../../src/platform/storage/tableDefinition';
 import { LOBBY_GROUP } from '../support/testPlatform';
 import { createLobbyServices, createTestServices } from '../support/testServices';
-import { createDatabaseName, openIndexedDb, openSqlite } from './drivers';
+import { createDatabaseName, createStorages, openIndexedDb, openSqlite } from './drivers';
 import { Sqlite } from './sqlite';
 
 afterEach(() => vi.restoreAllMocks());

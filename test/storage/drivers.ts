@@ -5,10 +5,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
-import { DATABASE_NAME } from '../../src/platform/storage/createStorages';
+import * as storages from '../../src/platform/storage/createStorages';
 
+vi.mock('expo-file-system', () => import('./fileSystem'));
+
+/** Tests import it from here, so that the mock is registered before the module loads. */
+export const createStorages = storages.createStorages;
 export { openConnection as openSqlite } from '../../src/platform/storage/driver';
 export { openConnection as openIndexedDb } from '../../src/platform/storage/driver.web';
 
@@ -16,5 +20,5 @@ export { openConnection as openIndexedDb } from '../../src/platform/storage/driv
 export function createDatabaseName() {
   const directory = mkdtempSync(join(tmpdir(), 'beacon-storage-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
-  return join(directory, DATABASE_NAME);
+  return join(directory, storages.DATABASE_NAME);
 }

@@ -4,9 +4,8 @@ import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { createAppServices } from '../../src/core/createAppServices';
-import { createStorages } from '../../src/platform/storage/createStorages';
 import { FakeRegionMonitor } from '../monitoring/FakeRegionMonitor';
-import { createDatabaseName, openIndexedDb, openSqlite } from '../storage/drivers';
+import { createDatabaseName, createStorages, openIndexedDb, openSqlite } from '../storage/drivers';
 import { createTestPlatform } from '../support/testPlatform';
 import { DEVICE_SAMPLE } from './deviceSampleV1';
 

@@ -1,5 +1,6 @@
 import type { LogEvent, LogSession } from '../../src/core/log/LogEvent';
 import type { LogStorage } from '../../src/core/log/LogStorage';
+import type { RecordingStorage } from '../../src/core/recording/RecordingStorage';
 import { createChangeSet, TABLE_NAMES, type Storage } from '../../src/core/storage/Storage';
 
 export class MemoryStorage implements Storage {
@@ -52,5 +53,25 @@ export class MemoryLogStorage implements LogStorage {
     if (this.writeError) throw this.writeError;
     for (const sessionId of sessionIds) this.sessions.delete(sessionId);
     this.events = this.events.filter((event) => !sessionIds.includes(event.sessionId));
+  }
+}
+
+export class MemoryRecordingStorage implements RecordingStorage {
+  /** While set, every write rejects with it. */
+  writeError: Error | null = null;
+  private text = '';
+
+  async readText() {
+    return this.text;
+  }
+
+  async appendText(text) {
+    if (this.writeError) throw this.writeError;
+    this.text += text;
+  }
+
+  async clearText() {
+    if (this.writeError) throw this.writeError;
+    this.text = '';
   }
 }

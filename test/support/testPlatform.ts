@@ -7,7 +7,7 @@ import type { AppLifecycle } from '../../src/core/system/AppLifecycle';
 import type { Files, TextFile } from '../../src/core/system/Files';
 import { systemClock } from '../../src/platform/systemClock';
 import { FakeRadio } from './FakeRadio';
-import { MemoryLogStorage, MemoryStorage } from './MemoryStorage';
+import { MemoryLogStorage, MemoryRecordingStorage, MemoryStorage } from './MemoryStorage';
 
 export const LOBBY_UUID = 'E2C56DB5-DFFB-48D2-B060-D0F5A71096E0';
 export const LOBBY_GROUP = { name: 'Lobby test', proximityUuid: LOBBY_UUID };
@@ -50,6 +50,7 @@ export function createTestPlatform<Overrides extends Partial<Platform>>(override
     random: { createUuid: (): string => randomUUID(), getFraction: () => 0.5 },
     storage: new MemoryStorage(),
     logStorage: new MemoryLogStorage(),
+    recordingStorage: new MemoryRecordingStorage(),
     radio: new FakeRadio(),
     lifecycle: new FakeLifecycle(),
     files: new FakeFiles(),

@@ -1,24 +1,17 @@
 import Activity from 'lucide-react-native/icons/activity';
-import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 
-import {
-  confirmBeforeUnload,
-  DetailPlaceholder,
-  EmptyState,
-  StackLayout,
-  useIsWide,
-} from '../../ui';
+import { DetailPlaceholder, EmptyState, StackLayout, useIsWide } from '../../ui';
 import { useServices } from '../shell/useServices';
 import { DashboardScreen } from './dashboard/DashboardScreen';
 
 const DASHBOARD_PANE_WIDTH = 420;
 
-export const ScanLayout = observer(function ScanLayout(): ReactNode {
-  const { hasUnsharedData } = useServices().scanRecorder;
-  useEffect(() => (hasUnsharedData ? confirmBeforeUnload() : undefined), [hasUnsharedData]);
+export function ScanLayout(): ReactNode {
+  const { scanRecorder } = useServices();
+  useEffect(() => void scanRecorder.loadRecording(), [scanRecorder]);
   return <StackLayout listPane={<DashboardScreen />} listPaneWidth={DASHBOARD_PANE_WIDTH} />;
-});
+}
 
 export function ScanIndexScreen(): ReactNode {
   if (!useIsWide()) return <DashboardScreen />;

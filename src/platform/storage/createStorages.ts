@@ -1,5 +1,6 @@
 import type { Platform } from '../../core/Platform';
 import { ConnectionManager } from './Connection';
+import { createRecordingStorage } from './createRecordingStorage';
 import { openConnection as openPlatformConnection } from './driver';
 import { LIBRARY_DATABASE } from './librarySchema';
 import { LOG_DATABASE } from './logSchema';
@@ -12,7 +13,7 @@ export const DATABASE_NAME = 'ble-beacon-simulator';
 export function createStorages(
   databaseName: string,
   openConnection = openPlatformConnection,
-): Pick<Platform, 'storage' | 'logStorage'> {
+): Pick<Platform, 'storage' | 'logStorage' | 'recordingStorage'> {
   return {
     storage: new WatermelonStorage(
       new ConnectionManager(() => openConnection(databaseName, LIBRARY_DATABASE)),
@@ -20,5 +21,6 @@ export function createStorages(
     logStorage: new WatermelonLogStorage(
       new ConnectionManager(() => openConnection(`${databaseName}-log`, LOG_DATABASE)),
     ),
+    recordingStorage: createRecordingStorage(`${databaseName}-recording`),
   };
 }

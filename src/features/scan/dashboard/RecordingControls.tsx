@@ -17,15 +17,13 @@ function useDiscardRecording(): () => Promise<void> {
   const { scanRecorder } = useServices();
   const confirm = useConfirm();
   return async () => {
-    const isConfirmed =
-      scanRecorder.phase === 'empty' ||
-      (await confirm({
-        title: 'Discard the recording?',
-        message: 'The app keeps one recording, and no other copy of it.',
-        confirmLabel: 'Discard',
-        destructive: true,
-      }));
-    if (isConfirmed) scanRecorder.discardRecording();
+    const isConfirmed = await confirm({
+      title: 'Discard the recording?',
+      message: 'The app keeps one recording, and no other copy of it.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isConfirmed) await scanRecorder.discardRecording();
   };
 }
 
@@ -36,8 +34,8 @@ export const RecordButton = observer(function RecordButton(): ReactNode {
   if (!scanner.isScanning) return null;
 
   async function replaceRecording(): Promise<void> {
-    await discardRecording();
-    scanRecorder.startRecording();
+    if (scanRecorder.phase === 'finished') await discardRecording();
+    await scanRecorder.startRecording();
   }
 
   return scanRecorder.phase === 'recording' ? (
@@ -79,7 +77,7 @@ export const RecordingRow = observer(function RecordingRow(): ReactNode {
     <ListRow
       icon={FileSpreadsheet}
       title={`Recorded ${formatCount(packetCount, 'packet')}`}
-      subtitle={`${scanRecorder.isFull ? 'That is the limit. ' : ''}Share the CSV to keep it.`}
+      subtitle={`${scanRecorder.isFull ? 'That is the limit. ' : ''}Ready to share as CSV.`}
       control={
         <>
           <IconButton
