@@ -1,0 +1,66 @@
+import { fillField, pressControl, runAction, type Action, type Session, type View } from './View';
+
+const ACCOUNT_ROUTE = '/settings/account';
+
+/** From the sign-in form to the filled-in code field. */
+function enterCode(email: string): Action {
+  return async (session) => {
+    await runAction(session, fillField('E-mail address', email));
+    const code = await session.lab.receiveCode(() => runAction(session, 'Send code'));
+    await runAction(session, fillField('Code', code));
+  };
+}
+
+function rejectPushedRows({ device }: Session) {
+  return device.page.route('**/v1/sync/push', (route) => {
+    const { rows } = route.request().postDataJSON();
+    const results = rows.map(({ id }) => ({
+      id,
+      status: 'rejected',
+      reason: 'The account is full',
+    }));
+    return route.fulfill({ json: { results, serverTime: Date.now() } });
+  });
+}
+
+export const SETTINGS_VIEWS: View[] = [
+  {
+    name: 'settings',
+    route: '/settings',
+    actions: ['Cancel', pressControl('tab', 'Settings')],
+    text: 'Path-loss exponent',
+  },
+  { name: 'sign-in', route: ACCOUNT_ROUTE, actions: [/^Sign in, /], text: 'Server address' },
+  {
+    name: 'sign-in code',
+    route: ACCOUNT_ROUTE,
+    actions: [enterCode('beacon.testing.department@example.com')],
+    text: 'A code was sent',
+  },
+  {
+    name: 'account',
+    route: ACCOUNT_ROUTE,
+    actions: [rejectPushedRows, 'Sign in'],
+    text: 'See what the server refused',
+  },
+  {
+    name: 'rejected rows',
+    dialog: 'RejectedRowsDialog',
+    actions: [/^Items not synced/],
+    text: 'These stay on this device',
+  },
+  {
+    name: 'delete account',
+    dialog: 'AccountOverview',
+    actions: ['Close', 'Delete account'],
+    text: 'Delete your account?',
+  },
+  { name: 'deletion code', route: ACCOUNT_ROUTE, actions: ['Send code'], text: 'A code was sent' },
+  {
+    name: 'switch account',
+    route: ACCOUNT_ROUTE,
+    actions: ['Cancel', 'Sign out', enterCode('other@example.com'), 'Sign in'],
+    text: 'Switch account',
+  },
+  { name: 'replace data', route: ACCOUNT_ROUTE, actions: ['Replace…'], text: 'Replace data' },
+];
