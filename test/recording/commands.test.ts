@@ -138,6 +138,14 @@ describe('convert', () => {
     ]);
   });
 
+  test('refuses to overwrite another recording', async () => {
+    const recordingPath = join(directory, 'walk.csv');
+    const recording = createRecording([0, -65]);
+    await writeFile(recordingPath, recording);
+    const { exitCode } = await runCliToEnd(['convert', '-', recordingPath], { stdin: recording });
+    expect([exitCode, await readFile(recordingPath, 'utf8')]).toEqual([2, recording]);
+  });
+
   test('refuses to overwrite its input', async () => {
     await writeFile(outputPath, createRecording([0, -65]));
     expect((await runCliToEnd(['convert', outputPath, outputPath])).exitCode).toBe(2);

@@ -31,6 +31,10 @@ async function resolveOutputPath(inputPath: string, outputPath: string): Promise
   if (input?.dev === output.dev && input.ino === output.ino) {
     throw new UsageError('error: the capture would overwrite the recording');
   }
+  // "convert *.csv" with two recordings passes the second one as `outputPath`.
+  if (output.size > 0 && !outputPath.toLowerCase().endsWith('.pcap')) {
+    throw new UsageError(`error: ${outputPath} exists and is not a .pcap file`);
+  }
   return realpath(outputPath);
 }
 
