@@ -58,3 +58,14 @@ test('is interrupted when the scan pauses', async () => {
   await vi.advanceTimersByTimeAsync(CALIBRATION_DURATION_MS);
   expect(calibration.state).toEqual({ phase: 'interrupted' });
 });
+
+test.each([
+  ['everything nearby', [], []],
+  ['another UUID', [OTHER_UUID], [OTHER_UUID, DOOR_SIGHTING.uuid]],
+])('its scan keeps the stored choice of %s', async (_, chosenUuids, expectedUuids) => {
+  const fixture = await createScanFixture();
+  await fixture.scanTargets.storeChoice(chosenUuids);
+  await new Calibration(DOOR_SIGHTING, fixture).startSampling();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(fixture.scanTargets.chosenUuids).toEqual(expectedUuids);
+});

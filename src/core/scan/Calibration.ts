@@ -6,6 +6,7 @@ import { comparePairs, type BeaconIdentity } from '../beacon/identity';
 import type { Clock } from '../common/Clock';
 import type { Unsubscribe } from '../common/Emitter';
 import type { Scanner } from './Scanner';
+import type { ScanTargets } from './ScanTargets';
 
 export const CALIBRATION_DURATION_MS = 30_000;
 export const MIN_SAMPLE_COUNT = 20;
@@ -31,6 +32,7 @@ export type CalibrationState =
 
 interface Dependencies {
   readonly scanner: Scanner;
+  readonly scanTargets: ScanTargets;
   readonly clock: Clock;
 }
 
@@ -66,21 +68,27 @@ export class Calibration {
 
   /** First starts a scan that includes the beacon, unless one is running. */
   async startSampling(): Promise<void> {
-    const { scanner } = this.dependencies;
     const attemptNumber = ++this.attemptNumber;
-    const includesBeacon = (uuids: readonly string[]): boolean =>
-      uuids.length === 0 || uuids.includes(this.beacon.uuid);
-    if (!scanner.session || !includesBeacon(scanner.session.targetUuids)) {
-      await scanner.startScan([this.beacon.uuid]);
-    } else if (!scanner.isScanning) {
-      await scanner.startScan(scanner.session.targetUuids);
-    }
+    await this.ensureScan();
     if (attemptNumber === this.attemptNumber) this.collectSamples();
   }
 
   cancelSampling(): void {
     this.attemptNumber++;
     this.endSampling({ phase: 'ready' });
+  }
+
+  /** Adds the beacon's UUID to the stored choice if necessary, and removes none from it. */
+  private async ensureScan(): Promise<void> {
+    const { scanner, scanTargets } = this.dependencies;
+    const { isScanning, session } = scanner;
+    const includesBeacon = (uuids: readonly string[]): boolean =>
+      uuids.length === 0 || uuids.includes(this.beacon.uuid);
+    if (isScanning && session && includesBeacon(session.targetUuids)) return;
+
+    const uuids = scanTargets.resolveChoice(scanTargets.chosenUuids);
+    if (includesBeacon(uuids)) await scanner.startScan();
+    else await scanner.startScan([...uuids, this.beacon.uuid]);
   }
 
   private collectSamples(): void {
