@@ -7,7 +7,7 @@ import { RssiFilter } from '../../src/core/scan/RssiFilter';
 const MEASURED_POWER = -59;
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 300 };
 const rssiArbitrary = fc.integer({ min: -110, max: -20 });
-const intervalArbitrary = fc.integer({ min: 20, max: 3_000 });
+const intervalArbitrary = fc.integer({ min: 20, max: 5_000 });
 
 function smoothSamples([firstRssi, ...samples]: number[], intervalMs: number) {
   const filter = new RssiFilter(firstRssi, 0);
@@ -56,10 +56,28 @@ test('a constant RSSI is exact within 10 s, whatever came before', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test.each([100, 455, 1_000, 5_000])('a 1 dB step is exact within 10 s at %i ms', (intervalMs) => {
-  const samples = [...Array(300).fill(-65), ...Array(Math.floor(10_000 / intervalMs)).fill(-66)];
-  expect(smoothSamples(samples, intervalMs).at(-1)).toBe(-66);
-});
+test.each([100, 455, 1_000, 3_400, 5_000])(
+  'a 1 dB step is exact within 10 s at %i ms',
+  (intervalMs) => {
+    const samples = [...Array(300).fill(-65), ...Array(Math.floor(10_000 / intervalMs)).fill(-66)];
+    expect(smoothSamples(samples, intervalMs).at(-1)).toBe(-66);
+  },
+);
+
+// Around 0.5 m (−53 dBm) and 3 m (−68.5 dBm), and the extremes.
+const BOUNDARY_RSSIS = [-20, -52, -53, -54, -68, -69, -110];
+
+test.each([100, 1_000])(
+  'a step across a class boundary is exact within 10 s at %i ms',
+  (intervalMs) => {
+    for (const initialRssi of BOUNDARY_RSSIS) {
+      for (const rssi of BOUNDARY_RSSIS) {
+        const samples = [...Array(300).fill(initialRssi), ...Array(10_000 / intervalMs).fill(rssi)];
+        expect(smoothSamples(samples, intervalMs).at(-1)).toBe(rssi);
+      }
+    }
+  },
+);
 
 test('a noisy 12 dB move is followed within 5 s', () => {
   const outputs = smoothSamples(

@@ -45,6 +45,25 @@ describe('distance', () => {
     expect(getReading(100)).toMatchObject({ rssi: -79, distanceM: 2 });
   });
 
+  test('agrees with the displayed smoothed RSSI and class for any packets', () => {
+    const packetArbitrary = fc.record({
+      rssi: fc.integer({ min: -78, max: -48 }),
+      measuredPower: fc.constantFrom(-52, -59, -70),
+    });
+    const property = fc.property(fc.array(packetArbitrary, { size: 'medium' }), (packets) => {
+      const { addSighting, getReading } = createTracker();
+      packets.forEach((packet, index) => {
+        addSighting(index * 500, packet);
+        const reading = getReading(index * 500)!;
+        const lossDb = packet.measuredPower - reading.smoothedRssi!;
+        const distanceM = Math.round(100 * 10 ** (lossDb / 20)) / 100;
+        const proximity = distanceM < 0.5 ? 'immediate' : distanceM < 3 ? 'near' : 'far';
+        expect([reading.distanceM, reading.proximity]).toEqual([distanceM, proximity]);
+      });
+    });
+    fc.assert(property, { seed: 8 });
+  });
+
   test('uses the raw RSSI while smoothing is off', () => {
     const { addSighting, getReading } = createTracker({ smoothRssi: false });
     addSighting(0);

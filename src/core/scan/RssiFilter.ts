@@ -15,7 +15,8 @@ const CUSUM_THRESHOLD = 8;
 const CLASS_HYSTERESIS = 0.6;
 
 // A run of identical values is a constant signal if it is long, or shorter but dense.
-const LONG_RUN_MS = 7_000;
+/** Under two thirds of 10 s, so that any packet interval up to 5 s completes a run within 10 s. */
+const LONG_RUN_MS = 6_600;
 const DENSE_RUN_MS = 3_000;
 const DENSE_RUN_SAMPLE_COUNT = 25;
 
