@@ -19,6 +19,12 @@ import {
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
+function startScrolling(session, pixelsPerFrame: number) {
+  const viewportHeight = 800;
+  let offset = 0;
+  return setInterval(() => session.reportScroll((offset += pixelsPerFrame), viewportHeight), 16);
+}
+
 async function createCrowdedScan(beaconCount: number) {
   const fixture = await createRunningScan();
   for (let minor = 0; minor < beaconCount; minor++) deliverBeacon(fixture.radio, { minor });
@@ -50,11 +56,27 @@ describe('publication', () => {
     },
   );
 
-  test('a crowded list that keeps scrolling is still published every 2 s', async () => {
+  test('a crowded list that scrolls slowly is published every 2 s', async () => {
     const { session, onPublication } = await createCrowdedScan(100);
-    setInterval(() => session.deferPublication(), 16);
+    startScrolling(session, 1);
     await vi.advanceTimersByTimeAsync(6_000);
     expect(onPublication).toHaveBeenCalledTimes(3);
+  });
+
+  test('a crowded list whose rows all scroll out of view is published once it stops', async () => {
+    const { session, onPublication } = await createCrowdedScan(100);
+    const timer = startScrolling(session, 16);
+    await vi.advanceTimersByTimeAsync(5_900);
+    clearInterval(timer);
+    await vi.advanceTimersByTimeAsync(1_000);
+    expect(onPublication).toHaveBeenCalledOnce();
+  });
+
+  test('scrolling does not delay the log', async () => {
+    const { session, getEventTypes } = await createCrowdedScan(100);
+    startScrolling(session, 16);
+    await vi.advanceTimersByTimeAsync(10_250);
+    expect(getEventTypes()).toContain('beacon_stale');
   });
 
   test('past the beacon limit it says so, and listed beacons keep updating', async () => {

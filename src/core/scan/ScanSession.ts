@@ -15,6 +15,7 @@ import type { BeaconReading, ReadingDetail, TrackerSettings } from './BeaconRead
 import { BeaconTracker, MAX_BEACON_COUNT, type BeaconEventType } from './BeaconTracker';
 import { OtherTraffic, type OtherReading } from './OtherTraffic';
 import { PausableClock } from './PausableClock';
+import { ScrollDeferral } from './ScrollDeferral';
 import { createRangedSighting, type Sighting } from './Sighting';
 import { SightingDecoder } from './SightingDecoder';
 import type { TrackedBeacon } from './TrackedBeacon';
@@ -23,8 +24,6 @@ const PUBLISH_INTERVAL_MS = 250;
 const CROWDED_PUBLISH_INTERVAL_MS = 500;
 /** Above this count a change waits for the next regular publication. */
 const CROWDED_BEACON_COUNT = 50;
-/** Rows are then at most 2 s old. */
-const MAX_DEFERRED_PUBLISH_COUNT = 3;
 /** Per interval. Two transmitters with one identity and two powers would trigger one per packet. */
 const MAX_IMMEDIATE_PUBLISH_COUNT = 10;
 
@@ -51,7 +50,7 @@ interface Dependencies {
   readonly clock: Clock;
   readonly settings: { readonly value: TrackerSettings };
   readonly onSighting: (sighting: Sighting) => void;
-  /** Called at publication, inside a MobX action. */
+  /** Called in batches, inside a MobX action. */
   readonly onBeaconEvent: (event: BeaconEvent) => void;
 }
 
@@ -85,13 +84,12 @@ export class ScanSession {
   private readonly otherTraffic = new OtherTraffic();
   private readonly targetUuidSet: ReadonlySet<string>;
   private readonly otherUuids = new Set<string>();
-  /** From the scan's clock to the wall clock. Refreshed by `publish`, to save a call per packet. */
+  /** From the scan's clock to the wall clock. Cached, to save a call per packet. */
   private epochOffsetMs: number;
   private packetCount = 0;
   private readonly pendingEvents: BeaconEvent[] = [];
   private immediatePublishCount = 0;
-  private isDeferralRequested = false;
-  private deferredPublishCount = 0;
+  private readonly scrollDeferral = new ScrollDeferral();
   private cancelTimer: CancelTimer | null = null;
 
   /** A new session collects packets at once, and starts to publish on `resume`. */
@@ -110,13 +108,14 @@ export class ScanSession {
         at: this.cancelTimer ? clock.getEpochMs() : undefined,
       });
     });
-    makeObservable<this, 'publish'>(this, {
+    makeObservable<this, 'advanceTime' | 'publish'>(this, {
       stoppedAt: observable,
       elapsedSeconds: observable,
       sections: observableRef,
       otherKeys: observableRef,
       isOverLimit: observable,
       stop: action,
+      advanceTime: action,
       publish: action,
     });
   }
@@ -157,12 +156,9 @@ export class ScanSession {
     this.stoppedAt = this.dependencies.clock.getEpochMs();
   }
 
-  /**
-   * Asks a crowded session to skip its next publication. For a list that is scrolling: its rows read
-   * current values as they enter the view, and rendering all of them again would drop frames.
-   */
-  deferPublication(): void {
-    this.isDeferralRequested = this.isCrowded();
+  /** A crowded session publishes less often while its list scrolls. Events are not delayed. */
+  reportScroll(offset: number, viewportHeight: number): void {
+    if (this.isCrowded()) this.scrollDeferral.reportScroll(offset, viewportHeight);
   }
 
   getReading(identity: BeaconIdentity): BeaconReading | undefined {
@@ -221,15 +217,13 @@ export class ScanSession {
       () => this.publishRegularly(),
       intervalMs,
     );
-    const isDeferred =
-      this.isDeferralRequested && this.deferredPublishCount < MAX_DEFERRED_PUBLISH_COUNT;
-    this.deferredPublishCount = isDeferred ? this.deferredPublishCount + 1 : 0;
-    this.isDeferralRequested = false;
     this.immediatePublishCount = 0;
-    if (!isDeferred) this.publish();
+    if (this.scrollDeferral.takeDeferral()) this.advanceTime();
+    else this.publish();
   }
 
-  private publish(): void {
+  /** Runs the life cycle of the readings, and reports its events. */
+  private advanceTime(): void {
     const { tracker, otherTraffic } = this;
     const settings = this.dependencies.settings.value;
     const nowMs = this.scanClock.getElapsedMs();
@@ -238,21 +232,26 @@ export class ScanSession {
     tracker.advanceTo(nowMs);
     otherTraffic.advanceTo(nowMs, settings.staleSeconds);
 
+    this.elapsedSeconds = Math.floor(nowMs / 1000);
+    this.isOverLimit = [tracker.lastOverflowMs, otherTraffic.lastOverflowMs].some(
+      (overflowMs) => overflowMs !== null && nowMs - overflowMs < settings.staleSeconds * 1000,
+    );
+    for (const event of this.pendingEvents.splice(0)) this.dependencies.onBeaconEvent(event);
+  }
+
+  private publish(): void {
+    const { tracker, otherTraffic } = this;
+    this.advanceTime();
+
     const sections = createSections();
     for (const beacon of tracker.listBeacons()) {
-      sections[beacon.getEstimate(settings).proximity].push(beacon);
+      sections[beacon.getEstimate(tracker.settings).proximity].push(beacon);
     }
     if (PROXIMITIES.some((name) => !compareShallow(sections[name], this.sections[name]))) {
       this.sections = sections;
     }
     const otherKeys = [...otherTraffic.readingsByKey.keys()];
     if (!compareShallow(otherKeys, this.otherKeys)) this.otherKeys = otherKeys;
-
-    this.elapsedSeconds = Math.floor(nowMs / 1000);
-    this.isOverLimit = [tracker.lastOverflowMs, otherTraffic.lastOverflowMs].some(
-      (overflowMs) => overflowMs !== null && nowMs - overflowMs < settings.staleSeconds * 1000,
-    );
-    for (const event of this.pendingEvents.splice(0)) this.dependencies.onBeaconEvent(event);
     this.publication.reportChanged();
   }
 }

@@ -82,7 +82,9 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactNode {
         getKey={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
-        onScroll={() => session?.deferPublication()}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+          session?.reportScroll(contentOffset.y, layoutMeasurement.height)
+        }
         header={
           <>
             <Panel>
