@@ -1,4 +1,4 @@
-import { formatPair, getUuidPrefix } from '../../src/core/beacon/identity';
+import { formatPair, getBeaconKey, getUuidPrefix } from '../../src/core/beacon/identity';
 import { describeError, UserError } from '../../src/core/common/errors';
 import { formatDbm, formatInteger } from '../../src/core/common/text';
 import { decodeAdvertisement } from '../../src/core/frames/decodeAdvertisement';
@@ -13,6 +13,11 @@ export interface PastedPayload {
   readonly lineNumber: number;
   readonly data: Uint8Array;
   readonly frame: Frame;
+}
+
+export interface PayloadWarning {
+  readonly title: string;
+  readonly detail: string;
 }
 
 function parseLine(text: string, lineNumber: number): PastedPayload {
@@ -39,6 +44,27 @@ export function parsePayloadText(text: string): PastedPayload[] {
   }
   if (payloads.length === 0) throw new UserError('Paste at least one payload');
   return payloads;
+}
+
+/** Explains the first payload that gets no row of its own on a scanner. */
+export function findPayloadWarning(payloads: readonly PastedPayload[]): PayloadWarning | undefined {
+  const lineNumbersByKey = new Map<string, number>();
+  for (const { lineNumber, frame } of payloads) {
+    if (frame.type === 'none') {
+      return { title: `Line ${lineNumber} holds no beacon`, detail: frame.reason };
+    }
+    if (frame.type !== 'ibeacon') continue;
+    const key = getBeaconKey(frame);
+    const earlierLineNumber = lineNumbersByKey.get(key);
+    if (earlierLineNumber !== undefined) {
+      return {
+        title: `Lines ${earlierLineNumber} and ${lineNumber} are the same beacon`,
+        detail: `Both have the same UUID and ${formatPair(frame)}, so a scanner lists them as one.`,
+      };
+    }
+    lineNumbersByKey.set(key, lineNumber);
+  }
+  return undefined;
 }
 
 /** Returns the values of a single iBeacon, or else the count of each format. */

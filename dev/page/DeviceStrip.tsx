@@ -17,7 +17,7 @@ const DEVICE_GAP = SPACE.xl;
 const WATCH_GAP = SPACE.lg;
 const STRIP_PADDING = SPACE.lg;
 /** Smaller screens are hard to read, so below this scale the strip scrolls instead. */
-const MIN_SCALE = 0.75;
+const MIN_SCALE = 0.7;
 
 /** Returns the scale of the device frames at which `devices` fit in `stripWidth`. */
 function getFrameScale(devices: readonly DeviceState[], stripWidth: number): number {

@@ -2,7 +2,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { describeError } from '../../src/core/common/errors';
 import { Banner, Button, Dialog, Text, TextField } from '../../src/ui';
-import { parsePayloadText, summarizePayloads } from '../air/payloadText';
+import {
+  findPayloadWarning,
+  parsePayloadText,
+  summarizePayloads,
+  type PayloadWarning,
+} from '../air/payloadText';
 import { useLab } from '../client/LabProvider';
 
 const EXAMPLE_PAYLOAD = '0201061aff4c000215e2c56db5dffb48d2b060d0f5a71096e000010007c5';
@@ -10,20 +15,14 @@ const EXAMPLE_PAYLOAD = '0201061aff4c000215e2c56db5dffb48d2b060d0f5a71096e000010
 interface Preview {
   readonly summary?: string;
   readonly error?: string;
-  /** The first payload that a scanner will not list. */
-  readonly warning?: { readonly title: string; readonly detail: string };
+  readonly warning?: PayloadWarning;
 }
 
 function createPreview(text: string): Preview {
   if (text.trim() === '') return {};
   try {
     const payloads = parsePayloadText(text);
-    const [warning] = payloads.flatMap(({ lineNumber, frame }) =>
-      frame.type === 'none'
-        ? { title: `Line ${lineNumber} holds no beacon`, detail: frame.reason }
-        : [],
-    );
-    return { summary: summarizePayloads(payloads), warning };
+    return { summary: summarizePayloads(payloads), warning: findPayloadWarning(payloads) };
   } catch (error) {
     return { error: describeError(error) };
   }

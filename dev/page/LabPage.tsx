@@ -8,7 +8,8 @@ import { DeviceStrip } from './DeviceStrip';
 
 /** Two phones, their frames and the gaps around them. The control panel takes the rest. */
 const TWO_PHONES_WIDTH = 850;
-const MIN_PANEL_WIDTH = 410;
+/** Leaves room for two scaled phones in half of a 1,920-pixel screen. */
+const MIN_PANEL_WIDTH = 340;
 const MAX_PANEL_WIDTH = 480;
 
 export function LabPage(): ReactNode {

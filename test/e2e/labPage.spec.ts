@@ -9,6 +9,7 @@ import {
   getButton,
   getField,
   getHeading,
+  getMessages,
   getOnAirBar,
   getRow,
   openTab,
@@ -165,7 +166,7 @@ test('a link reaches the app', async ({ lab }) => {
   await getButton({ page }, 'Open a link on Android A').click();
   await getButton({ page }, 'Open').click();
 
-  await expect(getFramedDevice(page, 'Android A').page.getByRole('dialog')).toContainText('1/7');
+  await expect(getMessages(getFramedDevice(page, 'Android A'))).toContainText('1/7');
 });
 
 test('a pasted payload appears on a dashboard', async ({ lab, user }) => {
@@ -220,6 +221,15 @@ test('a code from the inbox gives a sign-in that survives a reload', async ({ la
   await phone.relaunch();
 
   await expect(getSyncStatus(phone, 'Synced')).toBeVisible();
+});
+
+test('two phones fit beside the floor plan in half of a 1,920-pixel screen', async ({ lab }) => {
+  const viewport = { width: 960, height: 900 };
+  const page = await lab.openLabPage(['android', 'android'], { viewport });
+
+  for (const name of ['Floor plan', 'Android A', 'Android B']) {
+    await expect(page.getByRole('region', { name })).toBeInViewport({ ratio: 0.99 });
+  }
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { parsePayloadText, summarizePayloads } from '../../dev/air/payloadText';
+import { findPayloadWarning, parsePayloadText, summarizePayloads } from '../../dev/air/payloadText';
 import { Lab } from '../../dev/Lab';
 import { systemClock } from '../../src/platform/systemClock';
 import { DOOR, DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
@@ -39,6 +39,19 @@ describe('pasted payloads', () => {
   it('are summarized by format', () => {
     const payloads = parsePayloadText(`${DOOR_PAYLOAD}\n020106\n${DOOR_PAYLOAD}`);
     expect(summarizePayloads(payloads)).toBe('2 × iBeacon, 1 × no beacon');
+  });
+
+  it.each([
+    ['Line 2 holds no beacon', '020106'],
+    ['Lines 1 and 2 are the same beacon', DOOR_PAYLOAD.replace(/c5$/, '00')],
+  ])('get the warning "%s"', (title, secondPayload) => {
+    const payloads = parsePayloadText(`${DOOR_PAYLOAD}\n${secondPayload}`);
+    expect(findPayloadWarning(payloads)).toMatchObject({ title });
+  });
+
+  it('get no warning if their minors differ', () => {
+    const tillPayload = DOOR_PAYLOAD.replace(/07c5$/, '08c5');
+    expect(findPayloadWarning(parsePayloadText(`${DOOR_PAYLOAD}\n${tillPayload}`))).toBeUndefined();
   });
 
   it('reach a scanner unchanged', () => {
