@@ -11,6 +11,8 @@ interface Device {
   readonly page: Page;
 }
 
+const GROUP_URL = /\/beacons\/([0-9a-f-]{36})$/i;
+
 /** "Lobby test" with the beacons Door 1/7 and Till 1/8. */
 export const LOBBY_EXPORT: ExportedGroup = {
   ...LOBBY_GROUP,
@@ -48,6 +50,12 @@ export function getMessages({ page }: Device) {
 
 export function openTab(user: User, { page }: Device, name: string) {
   return user.activate(page.getByRole('tab', { name }));
+}
+
+/** Returns the ID of the open group from the URL, which changes later than the screen. */
+export async function waitForGroupId({ page }: Device) {
+  await expect(page).toHaveURL(GROUP_URL);
+  return GROUP_URL.exec(page.url())[1];
 }
 
 /** From the groups list to the new group's detail. */

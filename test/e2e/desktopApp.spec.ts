@@ -7,6 +7,7 @@ import {
   openLobbyGroup,
   openTab,
   startBroadcast,
+  waitForGroupId,
 } from './beaconFlows';
 import { openDesktopApp } from './desktopSupport/openDesktopApp';
 import { test as base, expect } from './support/fixtures';
@@ -18,6 +19,8 @@ const test = base.extend<{ app: DesktopApp }>({
     const radio = new FakeRadio({ runsInBackground: true });
     const app = await openDesktopApp(browser, radio);
     await openLobbyGroup(user, app);
+    // A reload must return to the group.
+    await waitForGroupId(app);
     await provide({ ...app, radio });
     await app.close();
   },

@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 test('a device keeps its kind across navigation and a reload', async ({ lab, user }) => {
   const desktop = await lab.openDevice({ name: 'A', kind: 'desktop' });
   await openTab(user, desktop, 'Monitoring');
+  await expect(desktop.page).toHaveURL('/monitoring');
 
   await desktop.relaunch();
 

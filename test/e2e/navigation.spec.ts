@@ -64,6 +64,7 @@ test('the browser’s Back asks before it discards typed text', async ({ lab, us
   const device = await lab.openDevice({ name: 'A', kind: 'desktop' });
   await user.activate(getButton(device, 'New group'));
   await user.type(getField(device, 'Name'), 'Atrium');
+  await expect(device.page).toHaveURL('/beacons/new');
 
   // page.goBack() would wait for a navigation that the app cancels.
   const devTools = await device.page.context().newCDPSession(device.page);

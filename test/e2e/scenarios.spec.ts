@@ -47,7 +47,9 @@ test('a scenario built by keyboard survives a restart and is exported', async ({
   await pressButtons('Save', 'Add step', 'Use a saved beacon', /^Till/, 'Save', 'Add step');
   await user.activate(phone.page.getByRole('radio', { name: 'Silence' }));
   await user.type(getField(phone, 'Duration'), '5');
-  await pressButtons('Save', 'Actions for step 2', 'Duplicate step', 'Move up');
+  await pressButtons('Save', 'Actions for step 2', 'Duplicate step');
+  await expect(getButton(phone, 'Actions for step 3')).toBeVisible();
+  await pressButtons('Move up');
   await expect(getButton(phone, /^2 Till/)).toBeVisible();
 
   await phone.relaunch('/beacons/scenarios');

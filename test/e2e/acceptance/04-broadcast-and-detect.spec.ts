@@ -1,14 +1,18 @@
+import { DOOR } from '../../lab/support';
+import { getButton } from '../beaconFlows';
 import { startBroadcastAndScan } from '../broadcastFlows';
 import { getReadingRow } from '../scanFlows';
 import { expect, test } from '../support/fixtures';
 
 for (const kind of ['android', 'iphone'] as const) {
-  test(`Check 4: an ${kind} scanner shows a broadcast with its RSSI and distance`, async ({
+  test(`Check 4: a scanner shows a broadcast with its RSSI and distance (${kind})`, async ({
     lab,
     user,
   }) => {
-    const { scanner } = await startBroadcastAndScan(user, lab, kind);
+    const { broadcaster, scanner } = await startBroadcastAndScan(user, lab, kind);
 
+    expect(broadcaster.getState().advertisedBeacon).toEqual(DOOR);
+    await expect(getButton(scanner, /^Scan for: E2C56DB5/)).toBeVisible();
     await expect(getReadingRow(scanner, '1/7')).toContainText('−65 dBm');
     await expect(getReadingRow(scanner, '1/7')).toContainText('2.00 m');
   });

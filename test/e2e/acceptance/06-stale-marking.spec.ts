@@ -15,4 +15,5 @@ test('Check 6: a stopped beacon is marked stale on the dashboard and in the log'
   await expect(getReadingRow(scanner, '1/7')).toContainText('Stale', { timeout: 30_000 });
   await openTab(user, scanner, 'Log');
   await expect(scanner.page.getByText('beacon_stale', { exact: true })).toBeVisible();
+  await expect(scanner.page.getByText('Nothing from 1/7 for 10 s')).toBeVisible();
 });

@@ -6,15 +6,9 @@ import {
   getButton,
   getRow,
   openImportFile,
+  waitForGroupId,
 } from '../beaconFlows';
 import { expect, test } from '../support/fixtures';
-import type { TestDevice } from '../support/TestDevice';
-
-function getOpenGroupId(device: TestDevice) {
-  const groupId = new URL(device.page.url()).pathname.replace('/beacons/', '');
-  expect(groupId).toMatch(/^[0-9a-f-]{36}$/i);
-  return groupId;
-}
 
 test('Check 8: an exported group appears on a second device under a new ID', async ({
   lab,
@@ -36,5 +30,5 @@ test('Check 8: an exported group appears on a second device under a new ID', asy
   await expect(getButton(target, `UUID ${LOBBY_UUID}, copy`)).toBeVisible();
   await expect(getButton(target, 'Door, 1/7, −59 dBm')).toBeVisible();
   await expect(getButton(target, '入口, 0/65535, −72 dBm')).toBeVisible();
-  expect(getOpenGroupId(target)).not.toBe(getOpenGroupId(source));
+  expect(await waitForGroupId(target)).not.toBe(await waitForGroupId(source));
 });

@@ -26,7 +26,11 @@ async function checkOfflineSync({ user, syncServer, first, second, setFirstOffli
   await expect(getSyncStatus(first, 'Synced')).toBeVisible();
 }
 
-test('Check 12: an offline edit reaches a second phone', async ({ syncServer, lab, user }) => {
+test('Check 12: an offline edit reaches a second phone (iphone)', async ({
+  syncServer,
+  lab,
+  user,
+}) => {
   const first = await lab.openDevice({ name: 'A' });
   const second = await lab.openDevice({ name: 'B', kind: 'iphone' });
   const setFirstOffline = (isOffline) => first.setOffline(isOffline);

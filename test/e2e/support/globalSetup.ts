@@ -5,5 +5,6 @@ import { prepareLabApp } from './labApp';
 export default async function exportApps() {
   if (process.env.LAB_APP_DIRECTORY) return;
   // Metro leaves one core idle, so on two cores both exports take the time of one.
-  await Promise.all([prepareLabApp(), prepareDesktopBuild()]);
+  // The desktop build covers minification, which is a third of an export's time.
+  await Promise.all([prepareLabApp(['--no-minify']), prepareDesktopBuild()]);
 }

@@ -9,11 +9,12 @@ export const LAB_APP_DIRECTORY = resolve(
   process.env.LAB_APP_DIRECTORY ?? join(ROOT_DIRECTORY, '.cache/lab-app'),
 );
 
-export async function prepareLabApp() {
+export async function prepareLabApp(extraArguments: string[] = []) {
   if (process.env.LAB_APP_DIRECTORY) return;
   await exportApp({
     projectDirectory: join(ROOT_DIRECTORY, 'dev'),
     platform: 'web',
     outputDirectory: LAB_APP_DIRECTORY,
+    extraArguments,
   });
 }

@@ -33,7 +33,7 @@ async function stepSlider(slider: Locator, value: number) {
   const step = Number(await slider.getAttribute('step'));
   const stepCount = Math.round((value - Number(await slider.inputValue())) / step);
   for (let index = 0; index < Math.abs(stepCount); index++) {
-    await slider.page().keyboard.press(stepCount > 0 ? 'ArrowRight' : 'ArrowLeft');
+    await slider.press(stepCount > 0 ? 'ArrowRight' : 'ArrowLeft');
   }
   await expect(slider).toHaveValue(String(value));
 }
@@ -44,6 +44,10 @@ export const pointerUser: User = {
   setSlider: (slider, value) => slider.fill(String(value)),
 };
 
+/**
+ * Reaches each control with Tab, and then sends the key to that control and not to the page: a
+ * dialog that has just closed can still move the focus in between.
+ */
 export const keyboardUser: User = {
   async activate(control) {
     await tabTo(control);
@@ -51,14 +55,13 @@ export const keyboardUser: User = {
       (element, selector) => element.matches(selector),
       SPACE_ACTIVATED,
     );
-    await control.page().keyboard.press(usesSpace ? 'Space' : 'Enter');
+    await control.press(usesSpace ? 'Space' : 'Enter');
   },
 
   async type(field, text) {
-    const { keyboard } = field.page();
     await tabTo(field);
-    await keyboard.press('ControlOrMeta+A');
-    await (text === '' ? keyboard.press('Delete') : keyboard.insertText(text));
+    await field.press('ControlOrMeta+A');
+    await (text === '' ? field.press('Delete') : field.page().keyboard.insertText(text));
   },
 
   async setSlider(slider, value) {
