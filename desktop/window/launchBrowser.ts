@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -26,6 +26,11 @@ const BROWSER_FLAGS = [
   '--disable-sync',
   '--disable-features=Translate,AutofillServerCommunication',
 ];
+/** An app window cannot show the download bubble, so an export opens a save dialog instead. */
+const INITIAL_PREFERENCES = {
+  download: { prompt_for_download: true },
+  download_bubble: { partial_view_enabled: false },
+};
 const MAX_ERROR_OUTPUT_LENGTH = 2_000;
 const LOG_PREFIX = /^\[.*?\]\s*/;
 
@@ -49,11 +54,19 @@ function createBrowserError(browserPath: string, errorOutput: string): UserError
   });
 }
 
+/** Returns false, and changes nothing, if the profile already exists. */
+async function createProfile(profileDirectory: string): Promise<boolean> {
+  const preferencesDirectory = join(profileDirectory, 'Default');
+  const createdPath = await mkdir(preferencesDirectory, { recursive: true, mode: 0o700 });
+  if (!createdPath) return false;
+  await writeFile(join(preferencesDirectory, 'Preferences'), JSON.stringify(INITIAL_PREFERENCES));
+  return true;
+}
+
 /** Opens `launchUrl` in an app window, through a private file that keeps it off the command line. */
 export async function launchBrowser(options: LaunchOptions): Promise<Browser> {
   const { browserPath, profileDirectory, launchUrl } = options;
-  const isNewProfile =
-    (await mkdir(profileDirectory, { recursive: true, mode: 0o700 })) !== undefined;
+  const isNewProfile = await createProfile(profileDirectory);
   const redirectPath = join(profileDirectory, 'launch.html');
   await writePrivateFile(
     redirectPath,

@@ -30,7 +30,9 @@ export function waitForWindowClose(dependencies: Dependencies): Promise<void> {
 
     void stopRequested.then(resolve);
     void browser.exited.then((failure) => {
-      if (failure) reject(failure);
+      // The remedy in `failure` applies only to a browser that could not start.
+      if (failure)
+        reject(hasConnected ? new UserError('The window closed unexpectedly.') : failure);
       hasExitedAfterConnecting = hasConnected;
     });
     cancelPolling = clock.setInterval(() => {

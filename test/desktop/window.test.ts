@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { homedir, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { getProfileDirectory } from '../../desktop/window/dataDirectories';
 import { findChromium } from '../../desktop/window/findChromium';
@@ -37,17 +37,39 @@ describe('getProfileDirectory', () => {
 });
 
 describe('launchBrowser', () => {
-  it('passes an app URL without dots, so that Chromium restores the window bounds', async () => {
-    const directory = await mkdtemp(join(tmpdir(), 'beacon-browser-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
-    const browserPath = join(directory, 'browser');
-    await writeFile(browserPath, '#!/bin/sh\nprintf %s "$1" >"$0-argument"', { mode: 0o755 });
-    const profileDirectory = join(directory, '.local');
+  let directory: string;
+  const getPath = (name: string) => join(directory, name);
+  const getPreferencesPath = () => getPath('.profile/Default/Preferences');
 
-    const browser = await launchBrowser({ browserPath, profileDirectory, launchUrl: '' });
+  async function runBrowser() {
+    const paths = { browserPath: getPath('browser'), profileDirectory: getPath('.profile') };
+    const browser = await launchBrowser({ ...paths, launchUrl: '' });
     await browser.exited;
+  }
 
-    expect(await readFile(`${browserPath}-argument`, 'utf8')).toMatch(/^--app=file:[^.]+$/);
+  beforeEach(async () => {
+    directory = await mkdtemp(join(tmpdir(), 'beacon-browser-'));
+    const script = '#!/bin/sh\nprintf %s "$1" >"$0-argument"';
+    await writeFile(getPath('browser'), script, { mode: 0o755 });
+  });
+  afterEach(() => rm(directory, { recursive: true }));
+
+  it('passes an app URL without dots, so that Chromium restores the window bounds', async () => {
+    await runBrowser();
+    expect(await readFile(getPath('browser-argument'), 'utf8')).toMatch(/^--app=file:[^.]+$/);
+  });
+
+  it('enables the save dialog in a new profile', async () => {
+    await runBrowser();
+    const preferences = JSON.parse(await readFile(getPreferencesPath(), 'utf8'));
+    expect(preferences.download.prompt_for_download).toBe(true);
+  });
+
+  it('keeps the preferences of an existing profile', async () => {
+    await runBrowser();
+    await writeFile(getPreferencesPath(), '{}');
+    await runBrowser();
+    expect(await readFile(getPreferencesPath(), 'utf8')).toBe('{}');
   });
 });
 
@@ -107,6 +129,13 @@ describe('waitForWindowClose', () => {
     exitBrowser(new UserError('No display'));
     await holdClientCount(0, 0);
     expect(outcome).toBe('No display');
+  });
+
+  it('omits the start-up remedy when the browser crashes later', async () => {
+    await holdClientCount(1, 1_000);
+    exitBrowser(new UserError('No display'));
+    await holdClientCount(0, 0);
+    expect(outcome).toBe('The window closed unexpectedly.');
   });
 
   it('rejects when no window ever connects', async () => {
