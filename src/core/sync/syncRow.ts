@@ -5,8 +5,13 @@ import { beaconInputSchema, groupInputSchema, regionInputSchema } from '../libra
 
 const rowIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, "-" or "_"');
 const epochMsSchema = z.int().nonnegative();
-const optionalIdentifierSchema = identifierSchema.nullable().default(null);
 const commonFields = { id: rowIdSchema, updatedAt: epochMsSchema };
+
+/** An omitted value is null. The cast is for `safeExtend`, which refuses a wider input type. */
+const optionalIdentifierSchema = identifierSchema.nullable().default(null) as z.ZodType<
+  number | null,
+  number | null
+>;
 
 /** A tombstone keeps no text that the user wrote. */
 const blankedTextSchema = z.string().overwrite(() => '');

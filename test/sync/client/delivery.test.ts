@@ -52,7 +52,8 @@ test('a week-old offline edit reaches a device that synced a minute ago', async 
   first.network.setOffline(true);
   await first.libraryEditor.updateBeacon(door.id, { label: 'Gate' });
   second.lifecycle.setForeground(false);
-  await simulation.clock.advanceBy(7 * DAY_MS);
+  await simulation.waitForSync();
+  simulation.clock.suspendFor(7 * DAY_MS);
   await second.libraryEditor.createGroup(LOBBY_GROUP);
   second.lifecycle.setForeground(true);
   await simulation.clock.advanceBy(MINUTE_MS);

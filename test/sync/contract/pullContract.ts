@@ -66,7 +66,7 @@ export function definePullContract(target: ContractTarget) {
     const pulledRows = [];
     let cursor = null;
     while (isWriting) {
-      const page = await pullPage(cursor);
+      const page = await pullPage(cursor, 0.05);
       pulledRows.push(...page.rows);
       cursor = page.cursor;
     }

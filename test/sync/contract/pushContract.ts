@@ -2,13 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '../../../server/durations';
 import { signIn } from '../support/Inbox';
-import {
-  createBeaconRow,
-  createGroupRow,
-  createRegionRow,
-  pullAllRows,
-  pushAllRows,
-} from '../support/rows';
+import { createBeaconRow, createGroupRow, createRegionRow, pullAllRows } from '../support/rows';
 import type { ContractTarget } from './ContractTarget';
 
 export function definePushContract(target: ContractTarget) {
