@@ -87,6 +87,7 @@ test.each([
   ['Row 1: the header has rssi twice', RECORDING.replace('address', 'rssi')],
   ['Row 2: time is “1/2/2024 9:30”', RECORDING.replace(/2024\S{20}/, '1/2/2024 9:30')],
   ['Row 2: time is “2024-01-31 09:30:00”', RECORDING.replace(/T(\S{8})\.250Z/, ' $1')],
+  ['Row 2: time is “2024-01-31T09:30:00.3”', RECORDING.replace('.250Z', '.3')],
   ['Row 2: time is “2024-02-30', RECORDING.replace('01-31', '02-30')],
   ['Row 2: uuid is “1234”', RECORDING.replace(LOBBY_UUID, '1234')],
   ['Row 2: rssi is “-65.5”', RECORDING.replace('-65', '-65.5')],

@@ -94,10 +94,10 @@ export class RowParser {
   }
 
   private parseTime(text: string): number {
-    const [, date, hours, minutes, seconds, fraction, zone = ''] = TIMESTAMP.exec(text) ?? [];
-    // Recordings are written in UTC, so a missing zone loses nothing. If the fraction is missing as
-    // well, a spreadsheet has reformatted the time and discarded the milliseconds.
-    if (!date || (!fraction && !zone)) {
+    const [, date, hours, minutes, seconds, fraction = '', zone = ''] = TIMESTAMP.exec(text) ?? [];
+    // Recordings are written in UTC, so a missing zone loses nothing. If digits of the fraction are
+    // missing as well, a spreadsheet has reformatted the time and rounded the milliseconds.
+    if (!date || (!zone && fraction.length < 3)) {
       const expectation =
         'ISO 8601 with milliseconds, like 2024-01-31T09:30:00.250Z. In a spreadsheet, keep this column as text';
       throw createCellError('time', text, expectation);
@@ -108,7 +108,7 @@ export class RowParser {
       this.lastDay = { date, zone, midnightEpochMs };
     }
     const secondOfDay = (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
-    const milliseconds = Number((fraction ?? '').slice(0, 3).padEnd(3, '0'));
+    const milliseconds = Number(fraction.slice(0, 3).padEnd(3, '0'));
     return this.lastDay.midnightEpochMs + secondOfDay * 1000 + milliseconds;
   }
 }
