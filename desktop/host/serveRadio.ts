@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { identifierSchema, measuredPowerSchema, uuidSchema } from '../../src/core/beacon/fields';
 import type { Packet, Radio, ScanListener } from '../../src/core/radio/Radio';
-import { encodePacketBatch } from '../../src/platform/desktop/packetBatch';
+import { PacketBatchEncoder } from '../../src/platform/desktop/packetBatch';
 import type { RadioEvents, RadioRequests } from '../../src/platform/desktop/radioProtocol';
 import {
   createSocketRpc,
@@ -51,12 +51,13 @@ export function serveRadio(radio: Radio, socket: RpcSocket): void {
   }
 
   function createScanListener(scanId: number): ScanListener {
+    const encoder = new PacketBatchEncoder();
     const pendingPackets: Packet[] = [];
     let nextBatchMs = 0;
 
     function sendPackets(): void {
       nextBatchMs = performance.now() + PACKET_BATCH_INTERVAL_MS;
-      sendEvent('onPackets', scanId, encodePacketBatch(pendingPackets.splice(0)));
+      sendEvent('onPackets', scanId, encoder.encodeBatch(pendingPackets.splice(0)));
     }
 
     return {

@@ -11,7 +11,7 @@ import {
   type RadioStatus,
   type ScanListener,
 } from '../../core/radio/Radio';
-import { decodePacketBatch } from './packetBatch';
+import { PacketBatchDecoder } from './packetBatch';
 import type { RadioEvents, RadioRequests } from './radioProtocol';
 import { createSocketRpc, deserializeError, type RpcSocket } from './socketRpc';
 
@@ -42,6 +42,7 @@ export class RemoteRadio implements Radio {
   private cancelReconnect: CancelTimer | null = null;
   private isClosed = false;
   private scanId = 0;
+  private packetDecoder = new PacketBatchDecoder();
   private scanListener: ScanListener | null = null;
 
   readonly onStatusChange = this.statusChanges.subscribe;
@@ -76,6 +77,7 @@ export class RemoteRadio implements Radio {
 
   startScan(uuids: readonly string[], listener: ScanListener): Promise<void> {
     const scanId = ++this.scanId;
+    this.packetDecoder = new PacketBatchDecoder();
     this.scanListener = listener;
     return this.callServer((server) => server.startScan(scanId, uuids));
   }
@@ -127,7 +129,10 @@ export class RemoteRadio implements Radio {
       onStatusChange: (status) => this.statusChanges.emit(status),
       onAdvertisingLost: (error) => this.advertisingLosses.emit(deserializeError(error)),
       onPackets: (scanId, batch) => {
-        for (const packet of decodePacketBatch(batch)) getListener(scanId)?.onPacket(packet);
+        // The indexes of an earlier scan refer to another table.
+        if (scanId !== this.scanId) return;
+        const packets = this.packetDecoder.decodeBatch(batch);
+        for (const packet of packets) getListener(scanId)?.onPacket(packet);
       },
       onRangedBeacon: (scanId, beacon) => getListener(scanId)?.onRangedBeacon(beacon),
       onScanError: (scanId, error) => getListener(scanId)?.onError(deserializeError(error)),
