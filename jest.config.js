@@ -22,6 +22,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // One for each platform. Further workers would compile the same files at the same time.
+  maxWorkers: 2,
   // The first test of a run also compiles the whole app.
   testTimeout: 180_000,
 };

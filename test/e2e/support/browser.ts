@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import { findChromium } from '../../../desktop/window/findChromium';
 
 /** Each costs a renderer process per browser context, which is a third of a short test's CPU time. */
@@ -35,5 +37,12 @@ export function getLaunchOptions() {
     // Chromium's sandbox does not start as root.
     chromiumSandbox: process.getuid?.() !== 0,
     args: [`--disable-features=${disabledFeatures.join(',')}`],
+    // Keeps Chromium away from the user's own configuration directory and D-Bus services.
+    env: {
+      ...process.env,
+      XDG_CONFIG_HOME: join(__dirname, '../../../.cache/config'),
+      DBUS_SYSTEM_BUS_ADDRESS: 'disabled:',
+      DBUS_SESSION_BUS_ADDRESS: 'disabled:',
+    },
   };
 }
