@@ -113,15 +113,16 @@ describe('the BlueZ radio', () => {
     }
   });
 
-  it('keeps reporting while a second instance scans on the same adapter', async () => {
+  it('reports to two instances that start scanning on one adapter simultaneously', async () => {
     const secondReceiver = await openSystemRadio({ adapter: 'hci1' });
     onTestFinished(() => secondReceiver.close());
     await sender.advertise(DOOR);
-    await collectPackets(receiver);
-    const { packets } = await collectPackets(secondReceiver);
-    await expect
-      .poll(() => packets[4], POLL_OPTIONS)
-      .toMatchObject({ hex: DOOR_ELEMENT, rssi: RECEIVED_RSSI });
+    const scans = await Promise.all([collectPackets(receiver), collectPackets(secondReceiver)]);
+    for (const { packets } of scans) {
+      await expect
+        .poll(() => packets[4], POLL_OPTIONS)
+        .toMatchObject({ hex: DOOR_ELEMENT, rssi: RECEIVED_RSSI });
+    }
   });
 
   it.each([

@@ -31,7 +31,6 @@ export class BluezScanner implements PacketScanner {
 
   async start(listener: ScanListener): Promise<void> {
     const adapter = this.monitor.getAdapter();
-    const discovery = new Discovery(adapter);
     const assembler = new PacketAssembler();
     // Known devices supply only their last RSSI: the packets built from the cache are discarded.
     for (const update of await readObjects(adapter.bus, adapter.daemonName)) {
@@ -43,10 +42,12 @@ export class BluezScanner implements PacketScanner {
       this.detectDuplicate(packet);
       listener.onPacket(packet);
     });
+    const discovery = new Discovery(adapter);
     try {
       await discovery.start();
     } catch (error) {
       unsubscribe();
+      await discovery.close();
       throw error;
     }
 
@@ -54,7 +55,7 @@ export class BluezScanner implements PacketScanner {
     const { signal } = this.abortController;
     this.scanEnded = this.restartRepeatedly(discovery, signal).catch(async (error: unknown) => {
       unsubscribe();
-      await discovery.stop();
+      await discovery.close();
       if (signal.aborted) return;
       const detail = describeError(error);
       listener.onError(new UserError('The Bluetooth service ended the scan', { detail }));

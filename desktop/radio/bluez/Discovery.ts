@@ -1,17 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ADAPTER_INTERFACE, type BluezAdapter } from './BluezAdapter';
-import { isBusError } from './SystemBus';
+import { isBusError, SystemBus } from './SystemBus';
 
 /** Both are below any receiver's sensitivity, so neither filters anything out. */
 const RSSI_THRESHOLDS = [-120, -121] as const;
-const BUSY_RETRY_DELAY_MS = 500;
+const RETRY_DELAY_MS = 500;
 /** The kernel finishes a crashed daemon's scan, which takes up to 10.24 s, before it starts another. */
-const MAX_BUSY_RETRY_COUNT = 24;
+const RETRY_TIMEOUT_MS = 20_000;
 
-/** This bus client's discovery session on one adapter. */
+/** A discovery session on one adapter. A timeout closes its connection, so it shares none. */
 export class Discovery {
   private readonly adapter: BluezAdapter;
+  private bus = new SystemBus();
   private filterCount = 0;
 
   constructor(adapter: BluezAdapter) {
@@ -19,13 +20,17 @@ export class Discovery {
   }
 
   async start(): Promise<void> {
-    for (let retryCount = 0; ; retryCount++) {
+    const deadlineMs = performance.now() + RETRY_TIMEOUT_MS;
+    for (;;) {
       try {
         await this.changeFilter();
         return await this.callAdapter('StartDiscovery');
       } catch (error) {
-        if (!isBusError(error, 'InProgress') || retryCount === MAX_BUSY_RETRY_COUNT) throw error;
-        await sleep(BUSY_RETRY_DELAY_MS);
+        const canRetry = isBusError(error, 'InProgress', 'Timeout');
+        if (!canRetry || performance.now() > deadlineMs) throw error;
+        await sleep(RETRY_DELAY_MS);
+        // Of clients that start at the same moment, BlueZ answers only the last.
+        if (isBusError(error, 'Timeout')) this.bus = new SystemBus();
       }
     }
   }
@@ -50,7 +55,12 @@ export class Discovery {
     await this.changeFilter('le');
   }
 
-  async stop(): Promise<void> {
+  async close(): Promise<void> {
+    await this.stop();
+    this.bus.disconnect();
+  }
+
+  private async stop(): Promise<void> {
     try {
       await this.callAdapter('StopDiscovery');
       // If a client disconnects with a filter still set, BlueZ interrupts another client's scan.
@@ -65,6 +75,8 @@ export class Discovery {
   }
 
   private callAdapter(member: string, parameters = {}): Promise<void> {
-    return this.adapter.callMethod({ interface: ADAPTER_INTERFACE, member, ...parameters });
+    const { daemonName, path } = this.adapter;
+    const target = { destination: daemonName, path, interface: ADAPTER_INTERFACE };
+    return this.bus.callMethod({ ...target, member, ...parameters });
   }
 }
