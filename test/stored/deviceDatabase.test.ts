@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { createAppServices } from '../../src/core/createAppServices';
+import { createRecordingStorage } from '../../src/platform/storage/createRecordingStorage.web';
 import { FakeRegionMonitor } from '../monitoring/FakeRegionMonitor';
 import { createDatabaseName, createStorages, openIndexedDb, openSqlite } from '../storage/drivers';
 import { createTestPlatform } from '../support/testPlatform';
@@ -13,11 +14,11 @@ async function installSqliteSample(directory: string) {
   cpSync('test/fixtures/stored/device-sqlite-v1', directory, { recursive: true });
 }
 
-function createIndexedDb(databaseName: string, records: object[]) {
+function createIndexedDb(databaseName: string, storeName: string, storeOptions, records) {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open(databaseName, 1);
     request.onupgradeneeded = () => {
-      const store = request.result.createObjectStore('LokiIncrementalData', { keyPath: 'key' });
+      const store = request.result.createObjectStore(storeName, storeOptions);
       for (const record of records) store.put(record);
     };
     request.onsuccess = () => resolve(request.result.close());
@@ -29,7 +30,12 @@ function createIndexedDb(databaseName: string, records: object[]) {
 async function installIndexedDbSample(directory: string) {
   const sample = JSON.parse(readFileSync('test/fixtures/stored/device-indexeddb-v1.json', 'utf8'));
   for (const [databaseName, records] of Object.entries<object[]>(sample)) {
-    await createIndexedDb(join(directory, databaseName), records);
+    await createIndexedDb(
+      join(directory, databaseName),
+      'LokiIncrementalData',
+      { keyPath: 'key' },
+      records,
+    );
   }
 }
 
@@ -92,5 +98,30 @@ describe.each([
     await libraryEditor.updateGroup(DEVICE_SAMPLE.groups[0].id, { name: 'Atrium' });
     const { library } = await launchApp(databaseName);
     expect(library.groups.map(({ name }) => name)).toEqual(['Atrium', 'Café 入口 🚪']);
+  });
+});
+
+describe('a version 1 recording on a device', () => {
+  const expectedText = readFileSync('test/fixtures/stored/recording-v1.csv', 'utf8');
+
+  async function shareRecording(recordingStorage) {
+    const platform = createTestPlatform({ recordingStorage });
+    const { scanRecorder } = await createAppServices(platform);
+    await scanRecorder.loadRecording();
+    await scanRecorder.shareRecording();
+    return platform.files.sharedFiles[0].text;
+  }
+
+  it('is shared from a file', async () => {
+    const databaseName = createDatabaseName();
+    await installSqliteSample(dirname(databaseName));
+    expect(await shareRecording(createStorages(databaseName).recordingStorage)).toBe(expectedText);
+  });
+
+  it('is shared from IndexedDB', async () => {
+    const databaseName = createDatabaseName();
+    const [, ...rows] = expectedText.split(/^/m);
+    await createIndexedDb(databaseName, 'chunks', { autoIncrement: true }, rows);
+    expect(await shareRecording(createRecordingStorage(databaseName))).toBe(expectedText);
   });
 });
