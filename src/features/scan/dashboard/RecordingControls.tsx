@@ -77,7 +77,7 @@ export const RecordingRow = observer(function RecordingRow(): ReactNode {
     <ListRow
       icon={FileSpreadsheet}
       title={`Recorded ${formatCount(packetCount, 'packet')}`}
-      subtitle={`${scanRecorder.isFull ? 'That is the limit. ' : ''}Ready to share as CSV.`}
+      subtitle={scanRecorder.isFull ? 'Stopped at the limit' : 'Ready to share as CSV'}
       control={
         <>
           <IconButton
