@@ -21,6 +21,7 @@ import { ListTitleContext } from './VirtualList';
 
 /** A phone in landscape is below this height, and its keyboard covers half of that. */
 const FIXED_FOOTER_MIN_HEIGHT = 480;
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface Props {
   readonly title: string;
@@ -87,7 +88,7 @@ export function Screen(props: Props): ReactNode {
           <Row gap="none" style={styles.titleRow}>
             {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
             <Text
-              variant={isCompact ? 'heading' : 'title'}
+              variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
               headingLevel={1}
               style={!onBack && styles.rootTitle}
             >

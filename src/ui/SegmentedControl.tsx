@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
@@ -14,46 +13,26 @@ import { Touchable } from './Touchable';
 
 const SEGMENT_WIDTH = 90;
 
-interface Props {
+interface SegmentProps {
   readonly label: string;
-  /** A longer name, which must start with `label`. */
-  readonly accessibilityLabel?: string;
   readonly selected: boolean;
   readonly onPress: () => void;
-  readonly role?: 'checkbox' | 'radio';
-  /** Shown while the chip is not selected. A selected chip shows a check mark. */
-  readonly icon?: LucideIcon;
-  readonly grow?: boolean;
 }
 
-export function Chip({
-  label,
-  accessibilityLabel = label,
-  selected,
-  onPress,
-  role = 'checkbox',
-  icon,
-  grow,
-}: Props): ReactNode {
+function Segment({ label, selected, onPress }: SegmentProps): ReactNode {
   const styles = useStyles();
-  const fontScale = useFontScale();
-  const visibleIcon = selected ? Check : icon;
-  const color = selected ? 'accent' : 'text';
+  const flexBasis = SEGMENT_WIDTH * useFontScale();
   return (
     <Touchable
-      role={role}
-      accessibilityLabel={accessibilityLabel}
+      role="radio"
+      accessibilityLabel={label}
       aria-checked={selected}
       onPress={onPress}
       feedback={selected ? 'fade' : 'highlight'}
-      style={[
-        styles.chip,
-        selected && styles.selected,
-        grow && { flexGrow: 1, flexBasis: SEGMENT_WIDTH * fontScale },
-      ]}
+      style={[styles.segment, selected && styles.selected, { flexBasis }]}
     >
-      {visibleIcon && <Icon icon={visibleIcon} size={16} color={color} />}
-      <Text variant="captionStrong" color={color}>
+      {selected && <Icon icon={Check} size={16} color="accent" />}
+      <Text variant="captionStrong" color={selected ? 'accent' : 'text'}>
         {label}
       </Text>
     </Touchable>
@@ -70,13 +49,11 @@ export function SegmentedControl<Value extends string>({
   return (
     <Row role="radiogroup" aria-label={label} {...ARROW_KEY_PROPS} wrap>
       {options.map((option) => (
-        <Chip
+        <Segment
           key={option.value}
-          role="radio"
           label={option.label}
           selected={option.value === value}
           onPress={() => onValueChange(option.value)}
-          grow
         />
       ))}
     </Row>
@@ -84,7 +61,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  chip: {
+  segment: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
