@@ -60,6 +60,16 @@ test('Escape asks before it discards typed text, and Enter saves it', async ({ l
   await expect(getButton(device, 'Window, 1/9, −59 dBm')).toBeVisible();
 });
 
+test('Enter in the multiline UUID field saves the form', async ({ lab, user }) => {
+  const device = await lab.openDevice({ name: 'A', path: '/beacons/new' });
+  await user.type(getField(device, 'Name'), 'Atrium');
+  await user.type(getField(device, 'UUID'), LOBBY_EXPORT.proximityUuid);
+
+  await device.page.keyboard.press('Enter');
+
+  await expect(getHeading(device, 'Atrium')).toBeVisible();
+});
+
 test('the browser’s Back asks before it discards typed text', async ({ lab, user }) => {
   const device = await lab.openDevice({ name: 'A', kind: 'desktop' });
   await user.activate(getButton(device, 'New group'));

@@ -6,6 +6,7 @@ import { getButton, getField, openLobbyGroup, startBroadcast } from '../beaconFl
 import { getReadingRow, startScan } from '../scanFlows';
 import { importScenario } from '../scenarioFlows';
 import { expect, test } from '../support/fixtures';
+import { doubleDefaultFontSize } from './audits';
 
 const LIVE_REGION = '[role=alert], [role=status], [role=log], [aria-live]:not([aria-live=off])';
 
@@ -20,8 +21,11 @@ function listAnnouncedChanges(page: Page, changeCount: number) {
       const elements: Element[] = [];
       await new Promise<void>((resolve) => {
         new MutationObserver((records) => {
-          for (const { target } of records)
+          for (const { type, addedNodes, target } of records) {
+            // A removal, such as that of an expired notice, is not spoken.
+            if (type === 'childList' && addedNodes.length === 0) continue;
             elements.push(target instanceof Element ? target : target.parentElement);
+          }
           if (elements.length >= minCount) resolve();
         }).observe(document.body, { subtree: true, childList: true, characterData: true });
       });
@@ -33,53 +37,57 @@ function listAnnouncedChanges(page: Page, changeCount: number) {
   );
 }
 
-test('a broadcast and its notice are announced', async ({ lab, user }) => {
-  const device = await lab.openDevice({ name: 'A' });
-  await openLobbyGroup(user, device);
-  await startBroadcast(user, device, 'Door');
+// Steps of one test, because loading the app costs more than any of them.
+test('the app works with assistive technology and settings', async ({ lab, user }) => {
+  const device = await lab.openDevice({ name: 'A', kind: 'desktop', path: '/beacons/new' });
+  const { page } = device;
 
-  await startBroadcast(user, device, 'Till');
+  await test.step('an error is announced, and describes its field', async () => {
+    await user.type(getField(device, 'UUID'), '1234');
 
-  await expect(getAnnouncement(device.page, 'Door 1/7 was turned off')).toBeVisible();
-  await expect(getAnnouncement(device.page, 'On air Till')).toBeVisible();
-});
+    await expect(getAnnouncement(page, 'Not a valid UUID')).toBeVisible();
+    await expect(getField(device, 'UUID')).toHaveAccessibleDescription(/^Not a valid UUID/);
+    await user.type(getField(device, 'UUID'), '');
+  });
 
-test('an error is announced, and describes its field', async ({ lab, user }) => {
-  const device = await lab.openDevice({ name: 'A', path: '/beacons/new' });
+  await test.step('a broadcast and its notice are announced', async () => {
+    await openLobbyGroup(user, device);
+    await startBroadcast(user, device, 'Door');
+    await startBroadcast(user, device, 'Till');
 
-  await user.type(getField(device, 'UUID'), '1234');
+    await expect(getAnnouncement(page, 'Door 1/7 was turned off')).toBeVisible();
+    await expect(getAnnouncement(page, 'On air Till')).toBeVisible();
+  });
 
-  await expect(getAnnouncement(device.page, 'Not a valid UUID')).toBeVisible();
-  await expect(getField(device, 'UUID')).toHaveAccessibleDescription(/^Not a valid UUID/);
-});
+  await test.step('the live indicator pulses unless motion is reduced', async () => {
+    const countAnimations = () => page.evaluate(() => document.getAnimations().length);
 
-test('readings, the chart’s summary and a countdown change outside live regions', async ({
-  lab,
-  user,
-}) => {
-  const device = await lab.openDevice({ name: 'A', kind: 'desktop' });
-  lab.addFixedBeacons([PAYLOADS.door]);
-  lab.model.air.setNoisy(true);
-  await importScenario(user, device, { ...WALK, steps: [{ seconds: 600, beacon: DOOR }] });
-  await user.activate(getButton(device, 'Play'));
-  await startScan(user, device);
-  await user.activate(getReadingRow(device, '1/7'));
-  await expect(device.page.getByRole('img', { name: 'RSSI chart' })).toBeVisible();
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await expect.poll(countAnimations).toBe(1);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await expect.poll(countAnimations).toBe(0);
+  });
 
-  expect(await listAnnouncedChanges(device.page, 60)).toEqual([]);
-  await expect(
-    device.page.getByText(/^Heard in \d+ of the last 60 seconds, .*−\d+ dBm/),
-  ).toBeVisible();
-});
+  await test.step('readings and a countdown change outside live regions', async () => {
+    lab.addFixedBeacons([PAYLOADS.door]);
+    lab.model.air.setNoisy(true);
+    await importScenario(user, device, { ...WALK, steps: [{ seconds: 600, beacon: DOOR }] });
+    await user.activate(getButton(device, 'Play'));
+    await startScan(user, device);
+    await user.activate(getReadingRow(device, '1/7'));
+    await expect(page.getByRole('img', { name: 'RSSI chart' })).toBeVisible();
 
-test('the live indicator pulses unless motion is reduced', async ({ lab, user }) => {
-  const device = await lab.openDevice({ name: 'A', reducedMotion: 'no-preference' });
-  const countAnimations = () => device.page.evaluate(() => document.getAnimations().length);
-  await openLobbyGroup(user, device);
-  await startBroadcast(user, device);
-  await expect.poll(countAnimations).toBe(1);
+    expect(await listAnnouncedChanges(page, 40)).toEqual([]);
+  });
 
-  await device.page.emulateMedia({ reducedMotion: 'reduce' });
+  await test.step('the chart has a text summary', async () => {
+    await expect(page.getByText(/^Heard in \d+ of the last 60 seconds, .*−\d+ dBm/)).toBeVisible();
+  });
 
-  await expect.poll(countAnimations).toBe(0);
+  await test.step('large text leaves one pane', async () => {
+    await doubleDefaultFontSize(page);
+
+    await expect(getButton(device, 'Stop scan')).toBeHidden();
+    await expect(getButton(device, 'Calibrate')).toBeVisible();
+  });
 });

@@ -41,7 +41,7 @@ export const FAILURE_VIEWS: View[] = [
     name: 'region list with a banner',
     route: '/monitoring',
     actions: [
-      'Stop scenario',
+      'Cancel',
       updateSettings({ notificationPermission: 'denied' }),
       openPath('/monitoring'),
     ],

@@ -1,6 +1,8 @@
-import { fillField, pressControl, runAction, type Action, type Session, type View } from './View';
+import { LONG_GROUP } from './sampleGroups';
+import { fillField, runAction, type Action, type Session, type View } from './View';
 
 const ACCOUNT_ROUTE = '/settings/account';
+const BROADCAST_LINK = `blebeacon://broadcast/start?uuid=${LONG_GROUP.proximityUuid}&major=1&minor=7`;
 
 /** From the sign-in form to the filled-in code field. */
 function enterCode(email: string): Action {
@@ -27,7 +29,8 @@ export const SETTINGS_VIEWS: View[] = [
   {
     name: 'settings',
     route: '/settings',
-    actions: ['Cancel', pressControl('tab', 'Settings')],
+    // A relaunch unmounts the four hidden tabs, which would double the cost of every later audit.
+    actions: [({ device }) => device.relaunch('/settings')],
     text: 'Path-loss exponent',
   },
   { name: 'sign-in', route: ACCOUNT_ROUTE, actions: [/^Sign in, /], text: 'Server address' },
@@ -63,4 +66,10 @@ export const SETTINGS_VIEWS: View[] = [
     text: 'Switch account',
   },
   { name: 'replace data', route: ACCOUNT_ROUTE, actions: ['Replace…'], text: 'Replace data' },
+  {
+    name: 'link confirmation',
+    route: '/settings',
+    actions: ['Back', 'Back', ({ device }) => device.openLink(BROADCAST_LINK)],
+    text: 'from a link?',
+  },
 ];
