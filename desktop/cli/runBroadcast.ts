@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import {
   DEFAULT_MEASURED_POWER,
-  fromIntegerText,
-  identifierSchema,
-  measuredPowerSchema,
+  identifierTextSchema,
+  measuredPowerTextSchema,
   uuidSchema,
 } from '../../src/core/beacon/fields';
 import { formatPair } from '../../src/core/beacon/identity';
@@ -17,9 +16,9 @@ import { describeTimeLimit, secondsSchema, waitWithTimeLimit } from './timeLimit
 
 const optionsSchema = z.object({
   uuid: uuidSchema,
-  major: fromIntegerText(identifierSchema),
-  minor: fromIntegerText(identifierSchema),
-  power: fromIntegerText(measuredPowerSchema).default(DEFAULT_MEASURED_POWER),
+  major: identifierTextSchema,
+  minor: identifierTextSchema,
+  power: measuredPowerTextSchema.default(DEFAULT_MEASURED_POWER),
   seconds: secondsSchema.optional(),
   adapter: z.string().optional(),
 });

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import {
-  fromIntegerText,
-  identifierSchema,
-  measuredPowerSchema,
+  identifierTextSchema,
+  measuredPowerTextSchema,
   nameSchema,
   uuidSchema,
 } from '../../src/core/beacon/fields';
@@ -56,14 +55,14 @@ describe('fromIntegerText', () => {
     ['007', 7],
     ['0x1F', 31],
   ])('reads the identifier "%s"', (text, expectedValue) => {
-    expect(fromIntegerText(identifierSchema).parse(text)).toBe(expectedValue);
+    expect(identifierTextSchema.parse(text)).toBe(expectedValue);
   });
 
   it.each(['', '65536', '-1', '1.5', '1e3', '1,000'])('rejects the identifier "%s"', (text) => {
-    expect(() => fromIntegerText(identifierSchema).parse(text)).toThrow('from 0 to 65535');
+    expect(() => identifierTextSchema.parse(text)).toThrow('from 0 to 65535');
   });
 
   it('reads a typographic minus sign', () => {
-    expect(fromIntegerText(measuredPowerSchema).parse('−59')).toBe(-59);
+    expect(measuredPowerTextSchema.parse('−59')).toBe(-59);
   });
 });

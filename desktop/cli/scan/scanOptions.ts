@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { fromIntegerText, identifierSchema, uuidSchema } from '../../../src/core/beacon/fields';
+import { identifierTextSchema, uuidSchema } from '../../../src/core/beacon/fields';
 import { secondsSchema } from '../timeLimit';
 
 /** Keeps a CI job from waiting forever for a beacon that is absent. */
 const DEFAULT_EXPECT_SECONDS = 30;
 
-const identifierTextSchema = fromIntegerText(identifierSchema);
 const pairSchema = z
   .string()
   .regex(/^[^/]+\/[^/]+$/, 'Enter a major and a minor, such as 1/7')

@@ -69,3 +69,6 @@ export function parseIntegerText(text: string): number {
 export function fromIntegerText(schema: z.ZodNumber): z.ZodType<number, string> {
   return z.string().transform(parseIntegerText).pipe(schema);
 }
+
+export const identifierTextSchema = fromIntegerText(identifierSchema);
+export const measuredPowerTextSchema = fromIntegerText(measuredPowerSchema);

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import {
-  fromIntegerText,
-  identifierSchema,
-  measuredPowerSchema,
+  identifierTextSchema,
+  measuredPowerTextSchema,
   nameSchema,
   uuidSchema,
 } from '../beacon/fields';
@@ -18,14 +17,12 @@ const LINK_PATTERN = /^blebeacon:([^?#]*)\??([^#]*)/i;
 /** expo-dev-client opens a development build through the app's own scheme, with this host. */
 const DEV_CLIENT_HOST = 'expo-development-client';
 
-const integerIdentifierSchema = fromIntegerText(identifierSchema);
-
 const PARAMETER_SCHEMAS = {
   'broadcast/start': z.object({
     uuid: uuidSchema,
-    major: integerIdentifierSchema,
-    minor: integerIdentifierSchema,
-    power: fromIntegerText(measuredPowerSchema).optional(),
+    major: identifierTextSchema,
+    minor: identifierTextSchema,
+    power: measuredPowerTextSchema.optional(),
     label: nameSchema.optional(),
   }),
   'broadcast/stop': z.object({}),

@@ -5,8 +5,8 @@ import {
   createIntegerSchema,
   DEFAULT_MEASURED_POWER,
   fromIntegerText,
-  identifierSchema,
-  measuredPowerSchema,
+  identifierTextSchema,
+  measuredPowerTextSchema,
   nameSchema,
   uuidSchema,
 } from '../beacon/fields';
@@ -33,7 +33,7 @@ function fromDecimalText(schema: z.ZodNumber): z.ZodType<number, string> {
 export const appearAtFormSchema = z.object({
   targetDistanceM: fromDecimalText(distanceSchema),
   actualDistanceM: fromDecimalText(distanceSchema),
-  calibratedPower: fromIntegerText(measuredPowerSchema),
+  calibratedPower: measuredPowerTextSchema,
 });
 
 interface DetailsFormValues {
@@ -66,9 +66,9 @@ export function createDetailsFormSchema(
 const beaconFields = {
   label: nameSchema,
   proximityUuid: uuidSchema,
-  major: fromIntegerText(identifierSchema),
-  minor: fromIntegerText(identifierSchema),
-  measuredPower: fromIntegerText(measuredPowerSchema),
+  major: identifierTextSchema,
+  minor: identifierTextSchema,
+  measuredPower: measuredPowerTextSchema,
 };
 
 // A hidden field keeps its text, and is not validated.

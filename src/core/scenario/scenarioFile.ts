@@ -4,6 +4,7 @@ import { measuredPowerSchema, nameSchema } from '../beacon/fields';
 import { formatInteger } from '../common/text';
 import {
   createRejection,
+  listSchema,
   parseDocument,
   parseSection,
   serializeDocument,
@@ -30,7 +31,7 @@ const ANNOTATION_KEY = /^(comment|description|notes?|[_$].*)$/;
 const fileSchema = z.object({
   name: nameSchema,
   repeat: repeatSchema.default(1),
-  steps: z.custom<unknown[]>(Array.isArray, 'It must be a list, in [ ]'),
+  steps: listSchema,
 });
 
 const stepSchema = z.object({

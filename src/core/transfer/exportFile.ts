@@ -14,6 +14,7 @@ import {
 } from '../library/model';
 import {
   createRejection,
+  listSchema,
   parseDocument,
   parseSection,
   serializeDocument,
@@ -30,8 +31,6 @@ export const EXPORT_FORMAT: DocumentFormat = {
   rejectionMessage: 'Not a valid beacon export',
 };
 
-// Items are validated one by one, so that a file with many errors is refused at the first.
-const listSchema = z.custom<unknown[]>(Array.isArray, 'It must be a list, in [ ]');
 const fileSchema = z.object({ groups: listSchema });
 const groupSchema = groupInputSchema.extend({ beacons: listSchema });
 

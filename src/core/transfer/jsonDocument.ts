@@ -22,6 +22,9 @@ const FORMAT_HINTS = new Map<unknown, string>([
 
 const envelopeSchema = z.looseObject({});
 
+/** Callers validate the items one by one, so that a file with many errors is refused at the first. */
+export const listSchema = z.custom<unknown[]>(Array.isArray, 'It must be a list, in [ ]');
+
 export function createRejection(format: DocumentFormat, detail: string): UserError {
   return new UserError(format.rejectionMessage, { detail });
 }
