@@ -6,8 +6,6 @@ import { UsageError } from './runProgram';
 export function parseOptions<Output>(schema: z.ZodType<Output>, options: unknown): Output {
   const result = schema.safeParse(options);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
-    return `option '--${String(path[0])}' is invalid. ${message}.`;
-  });
-  throw new UsageError(`error: ${problems[0]}`);
+  const [{ path, message }] = result.error.issues as [z.core.$ZodIssue];
+  throw new UsageError(`error: option '--${String(path[0])}' is invalid. ${message}.`);
 }

@@ -1,9 +1,9 @@
 import type { IBeacon } from '../../src/core/beacon/identity';
 import { Emitter, type Unsubscribe } from '../../src/core/common/Emitter';
-import { describeError, UserError } from '../../src/core/common/errors';
+import { wrapError } from '../../src/core/common/errors';
 import { SerialQueue } from '../../src/core/common/SerialQueue';
-import { BlockedError, findBlocker } from '../../src/core/radio/blockers';
-import type { Activity, RadioStatus, ScanListener } from '../../src/core/radio/Radio';
+import { assertUnblocked } from '../../src/core/radio/blockers';
+import type { RadioStatus, ScanListener } from '../../src/core/radio/Radio';
 import type { DesktopRadio } from './DesktopRadio';
 import type { RadioDriver } from './RadioDriver';
 
@@ -46,7 +46,7 @@ export class SystemRadio implements DesktopRadio {
     return this.enqueue('Could not start the broadcast', async () => {
       clearTimeout(this.lossReportTimer);
       try {
-        this.assertAllowed('broadcast');
+        assertUnblocked(this.driver.statusSource.status, 'broadcast');
         await advertiser.start(beacon, (error) => this.scheduleLossReport(error));
       } catch (error) {
         await advertiser.stop();
@@ -65,7 +65,7 @@ export class SystemRadio implements DesktopRadio {
   startScan(_uuids: readonly string[], listener: ScanListener): Promise<void> {
     return this.enqueue('Could not start the scan', async () => {
       await this.driver.scanner.stop();
-      this.assertAllowed('scan');
+      assertUnblocked(this.driver.statusSource.status, 'scan');
       await this.driver.scanner.start(listener);
     });
   }
@@ -90,18 +90,11 @@ export class SystemRadio implements DesktopRadio {
     );
   }
 
-  private assertAllowed(activity: Activity): void {
-    const { status } = this.driver.statusSource;
-    const blocker = findBlocker(status, activity);
-    if (blocker) throw new BlockedError(blocker, activity, status.detail);
-  }
-
   private async enqueue(failureMessage: string, task: () => Promise<void>): Promise<void> {
     try {
       await this.queue.run(task);
     } catch (cause) {
-      if (cause instanceof UserError) throw cause;
-      throw new UserError(failureMessage, { detail: describeError(cause), cause });
+      throw wrapError(failureMessage, cause);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 
-import { describeError, UserError } from '../../../src/core/common/errors';
+import { wrapError } from '../../../src/core/common/errors';
 import type { RecordedSighting } from '../../../src/core/recording/recordingFormat';
 import { readRecording } from '../../../src/core/recording/RecordingReader';
 import type { CliContext } from '../CliContext';
@@ -18,7 +18,6 @@ export async function* openRecording(
   try {
     yield* readRecording(stream.setEncoding('utf8'));
   } catch (error) {
-    if (error instanceof UserError) throw error;
-    throw new UserError(`Could not read ${path}`, { detail: describeError(error) });
+    throw wrapError(`Could not read ${path}`, error);
   }
 }

@@ -2,7 +2,7 @@ import { createWriteStream, statSync } from 'node:fs';
 import { realpath, rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
-import { describeError, UserError } from '../../../src/core/common/errors';
+import { wrapError } from '../../../src/core/common/errors';
 import { formatCount } from '../../../src/core/common/text';
 import type { CliContext } from '../CliContext';
 import { UsageError } from '../runProgram';
@@ -17,8 +17,7 @@ async function replaceFile(path: string, chunks: AsyncIterable<Buffer>): Promise
     await rename(temporaryPath, path);
   } catch (error) {
     await rm(temporaryPath, { force: true });
-    if (error instanceof UserError) throw error;
-    throw new UserError(`Could not write ${path}`, { detail: describeError(error) });
+    throw wrapError(`Could not write ${path}`, error);
   }
 }
 

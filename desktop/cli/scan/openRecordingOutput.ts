@@ -1,7 +1,7 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
 
 import type { Clock } from '../../../src/core/common/Clock';
-import { describeError, UserError } from '../../../src/core/common/errors';
+import { wrapError } from '../../../src/core/common/errors';
 import { RECORDING_HEADER, RecordingWriter } from '../../../src/core/recording/RecordingWriter';
 import type { ScanOutput } from './ScanOutput';
 
@@ -9,7 +9,7 @@ function runFileOperation<T>(operation: () => T): T {
   try {
     return operation();
   } catch (cause) {
-    throw new UserError('Could not write the recording', { detail: describeError(cause), cause });
+    throw wrapError('Could not write the recording', cause);
   }
 }
 

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 
-import { describeError, UserError } from '../../../src/core/common/errors';
+import { wrapError } from '../../../src/core/common/errors';
 import { assertFileSize } from '../../../src/core/system/Files';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../../src/core/transfer/jsonDocument';
 import type { CliContext } from '../CliContext';
@@ -17,8 +17,7 @@ export async function readDocumentText(context: CliContext, path: string): Promi
       chunks.push(Buffer.from(chunk));
     }
   } catch (cause) {
-    if (cause instanceof UserError) throw cause;
-    throw new UserError(`Could not read ${path}`, { detail: describeError(cause), cause });
+    throw wrapError(`Could not read ${path}`, cause);
   }
   return Buffer.concat(chunks).toString('utf8');
 }

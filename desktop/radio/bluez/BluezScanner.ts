@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { describeError, UserError } from '../../../src/core/common/errors';
+import { wrapError } from '../../../src/core/common/errors';
 import type { Packet, ScanListener } from '../../../src/core/radio/Radio';
 import type { PacketScanner } from '../RadioDriver';
 import type { AdapterMonitor } from './AdapterMonitor';
@@ -57,8 +57,7 @@ export class BluezScanner implements PacketScanner {
       unsubscribe();
       await discovery.close();
       if (signal.aborted) return;
-      const detail = describeError(error);
-      listener.onError(new UserError('The Bluetooth service ended the scan', { detail }));
+      listener.onError(wrapError('The Bluetooth service ended the scan', error));
     });
   }
 

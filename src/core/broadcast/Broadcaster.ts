@@ -6,7 +6,7 @@ import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import { formatDbm } from '../common/text';
-import type { LogWriter } from '../log/LogEvent';
+import { createErrorEvent, type LogWriter } from '../log/LogEvent';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
 import type { Radio } from '../radio/Radio';
 import type { RadioAccess } from '../radio/RadioAccess';
@@ -217,6 +217,6 @@ export class Broadcaster {
   }
 
   private logError(error: unknown): void {
-    this.dependencies.log.addEvent({ type: 'error', message: describeError(error) });
+    this.dependencies.log.addEvent(createErrorEvent(error));
   }
 }

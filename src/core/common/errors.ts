@@ -13,3 +13,9 @@ export function describeError(error: unknown): string {
   if (error instanceof UserError && error.detail) return `${error.message}: ${error.detail}`;
   return error instanceof Error ? error.message : String(error);
 }
+
+/** Returns a `UserError` unchanged. Any other `cause` becomes the detail of one with `message`. */
+export function wrapError(message: string, cause: unknown): UserError {
+  if (cause instanceof UserError) return cause;
+  return new UserError(message, { detail: describeError(cause), cause });
+}

@@ -1,3 +1,5 @@
+import { describeError } from '../common/errors';
+
 export const LOG_EVENT_TYPES = [
   'scan_started',
   'scan_stopped',
@@ -43,4 +45,8 @@ export interface LogWriter {
 
 export function compareEvents(left: LogEvent, right: LogEvent): number {
   return left.at - right.at || left.sequence - right.sequence;
+}
+
+export function createErrorEvent(error: unknown): LogEventInput {
+  return { type: 'error', message: describeError(error) };
 }

@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 
-import { describeError, UserError } from '../common/errors';
+import { wrapError } from '../common/errors';
 
 export interface Notice {
   readonly id: number;
@@ -29,10 +29,7 @@ export class Notices {
   }
 
   showError(error: unknown): void {
-    const { message, detail } =
-      error instanceof UserError
-        ? error
-        : { message: 'Something went wrong', detail: describeError(error) };
+    const { message, detail } = wrapError('Something went wrong', error);
     this.addNotice({ tone: 'error', message, detail });
   }
 

@@ -1,9 +1,14 @@
 import { action, makeObservable, observableStruct } from 'mobx';
 
-import { describeError } from '../common/errors';
-import type { LogWriter } from '../log/LogEvent';
+import { createErrorEvent, type LogWriter } from '../log/LogEvent';
 import type { AppLifecycle } from '../system/AppLifecycle';
-import { BlockedError, findBlocker, findBluetoothBlocker, type Blocker } from './blockers';
+import {
+  assertUnblocked,
+  BlockedError,
+  findBlocker,
+  findBluetoothBlocker,
+  type Blocker,
+} from './blockers';
 import type { Activity, Radio, RadioStatus } from './Radio';
 
 interface Dependencies {
@@ -42,15 +47,14 @@ export class RadioAccess {
   /** Prompts for what `activity` needs. Throws a `BlockedError` if something is still missing. */
   async requireAccess(activity: Activity): Promise<void> {
     await this.readStatus(() => this.radio.requestAccess(activity));
-    const blocker = this.getBlocker(activity);
-    if (blocker) throw new BlockedError(blocker, activity, this.status.detail);
+    assertUnblocked(this.status, activity);
   }
 
   async refreshStatus(): Promise<void> {
     try {
       await this.readStatus(() => this.radio.getStatus());
     } catch (error) {
-      this.log.addEvent({ type: 'error', message: describeError(error) });
+      this.log.addEvent(createErrorEvent(error));
     }
   }
 
@@ -66,8 +70,7 @@ export class RadioAccess {
     const blocker = findBluetoothBlocker(status);
     // Logged here, so that a scan and a broadcast that end together produce one error event.
     if (blocker && this.status.bluetooth === 'on') {
-      const message = describeError(new BlockedError(blocker, 'scan', status.detail));
-      this.log.addEvent({ type: 'error', message });
+      this.log.addEvent(createErrorEvent(new BlockedError(blocker, 'scan', status.detail)));
     }
     this.status = status;
   }

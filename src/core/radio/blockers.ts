@@ -48,3 +48,9 @@ export function findBlocker(status: RadioStatus, activity: Activity): Blocker | 
   if (status.location !== 'always') return 'always-location-denied';
   return status.notifications === 'granted' ? null : 'notifications-denied';
 }
+
+/** Throws a `BlockedError` if `status` has a blocker for `activity`. */
+export function assertUnblocked(status: RadioStatus, activity: Activity): void {
+  const blocker = findBlocker(status, activity);
+  if (blocker) throw new BlockedError(blocker, activity, status.detail);
+}

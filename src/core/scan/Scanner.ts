@@ -14,6 +14,7 @@ import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import type { CoreServices } from '../createCoreServices';
+import { createErrorEvent } from '../log/LogEvent';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
 import { isRadioSuspended, limitRadioCall } from '../radio/radioCalls';
 import type { SavedBeacons } from './SavedBeacons';
@@ -289,7 +290,7 @@ export class Scanner {
   }
 
   private logError(error: unknown): void {
-    this.dependencies.log.addEvent({ type: 'error', message: describeError(error) });
+    this.dependencies.log.addEvent(createErrorEvent(error));
   }
 
   private isSuspended(): boolean {

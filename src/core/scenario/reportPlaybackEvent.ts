@@ -1,6 +1,6 @@
 import { showReplacedNotice } from '../broadcast/BroadcastCommands';
-import { describeError } from '../common/errors';
 import type { CoreServices } from '../createCoreServices';
+import { createErrorEvent } from '../log/LogEvent';
 import { createMissedStepError, describeStepStart } from './describe';
 import type { PlaybackEvent } from './Playback';
 
@@ -19,7 +19,7 @@ export function reportPlaybackEvent(event: PlaybackEvent, { log, notices }: Core
     }
     case 'steps-missed': {
       const error = createMissedStepError(event.firstMissed);
-      log.addEvent({ type: 'error', message: describeError(error) });
+      log.addEvent(createErrorEvent(error));
       return notices.showError(error);
     }
     case 'interrupted':

@@ -8,7 +8,7 @@ import { withTimeout, type Clock } from '../../core/common/Clock';
 import { Emitter, type Unsubscribe } from '../../core/common/Emitter';
 import { UserError } from '../../core/common/errors';
 import { SerialQueue } from '../../core/common/SerialQueue';
-import { BlockedError, findBlocker, type Blocker } from '../../core/radio/blockers';
+import { assertUnblocked, findBlocker, type Blocker } from '../../core/radio/blockers';
 import type {
   Activity,
   Radio,
@@ -16,7 +16,7 @@ import type {
   RadioStatus,
   ScanListener,
 } from '../../core/radio/Radio';
-import { RESTART_BLUETOOTH, toUserError } from './nativeErrors';
+import { RESTART_BLUETOOTH, translateNativeError } from './nativeErrors';
 import type { RadioDriver } from './RadioDriver';
 
 const ADVERTISE_TIMEOUT_MS = 10_000;
@@ -96,7 +96,7 @@ export class PhoneRadio implements Radio {
         });
       } catch (error) {
         await nativeModule.stopAdvertising();
-        throw toUserError('Could not broadcast', error);
+        throw translateNativeError('Could not broadcast', error);
       }
     });
   }
@@ -117,8 +117,7 @@ export class PhoneRadio implements Radio {
       const generation = ++this.scanGeneration;
       try {
         // Both systems accept a blocked scan and then deliver nothing.
-        const blocker = findBlocker(await this.getStatus(), 'scan');
-        if (blocker) throw new BlockedError(blocker, 'scan', null);
+        assertUnblocked(await this.getStatus(), 'scan');
         await driver.startScan(uuids, {
           onPacket: (packet) => listener.onPacket(packet),
           onRangedBeacon: (beacon) => listener.onRangedBeacon(beacon),
@@ -126,7 +125,7 @@ export class PhoneRadio implements Radio {
         });
       } catch (error) {
         await driver.stopScan();
-        throw toUserError('Could not scan', error);
+        throw translateNativeError('Could not scan', error);
       }
     });
   }
@@ -144,7 +143,7 @@ export class PhoneRadio implements Radio {
       // At once, because iOS reports one failure for each ranged UUID.
       this.scanGeneration++;
       void this.stopScan();
-      listener.onError(toUserError('The scan stopped', error));
+      listener.onError(translateNativeError('The scan stopped', error));
     }, SCAN_ERROR_DELAY_MS);
   }
 

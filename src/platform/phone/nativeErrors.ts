@@ -18,7 +18,7 @@ const DETAIL_BY_CODE: Record<Exclude<ErrorCode, 'ERR_BACKGROUND'>, string | null
 };
 
 /** Translates a rejection by native code. `title` says what failed, in the user's words. */
-export function toUserError(title: string, error: unknown): UserError {
+export function translateNativeError(title: string, error: unknown): UserError {
   if (error instanceof UserError) return error;
   const { code } = error as { code?: ErrorCode };
   if (code === 'ERR_BACKGROUND') return new BackgroundError('Open the app to broadcast');
