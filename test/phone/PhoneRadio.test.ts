@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { BackgroundError } from '../../src/core/broadcast/Broadcaster';
 import { findBlocker } from '../../src/core/radio/blockers';
+import { BackgroundError } from '../../src/core/radio/suspension';
 import { LOBBY_UUID } from '../support/testPlatform';
 import { createAndroidPhone } from './support/createAndroidPhone';
 import { createIphone, ScriptedIosModule } from './support/createIphone';

@@ -5,7 +5,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { UserError } from '../../src/core/common/errors';
 import { BlockedError } from '../../src/core/radio/blockers';
-import { RADIO_TIMEOUT_MS } from '../../src/core/radio/radioCalls';
+import { RADIO_TIMEOUT_MS } from '../../src/core/radio/radioTimeout';
 import { LOBBY_UUID } from '../support/testPlatform';
 import {
   createRunningScan,

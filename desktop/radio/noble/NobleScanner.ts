@@ -24,7 +24,7 @@ function encodePayload({ manufacturerData, serviceData }: Peripheral['advertisem
   return Buffer.concat(elements);
 }
 
-function limitDuration(nobleCall: Promise<void>): Promise<void> {
+function withNobleTimeout(nobleCall: Promise<void>): Promise<void> {
   const createError = (): Error => new Error('Bluetooth did not respond.');
   return withTimeout(systemClock, nobleCall, CALL_TIMEOUT_MS, createError);
 }
@@ -51,14 +51,14 @@ export class NobleScanner implements PacketScanner {
 
   async start(listener: ScanListener): Promise<void> {
     const allowDuplicates = true;
-    await limitDuration(this.noble.startScanningAsync([], allowDuplicates));
+    await withNobleTimeout(this.noble.startScanningAsync([], allowDuplicates));
     this.listener = listener;
   }
 
   async stop(): Promise<void> {
     if (!this.listener) return;
     this.listener = null;
-    await limitDuration(this.noble.stopScanningAsync());
+    await withNobleTimeout(this.noble.stopScanningAsync());
     await sleep(DUPLICATE_STOP_DELAY_MS);
   }
 }

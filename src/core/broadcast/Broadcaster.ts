@@ -3,14 +3,15 @@ import { action, compareStructural, makeObservable, observableRef, reaction } fr
 import { formatPair, getBeaconKey, type IBeacon } from '../beacon/identity';
 import { sleep, type Clock } from '../common/Clock';
 import { Emitter } from '../common/Emitter';
-import { describeError, UserError } from '../common/errors';
+import { describeError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import { formatDbm } from '../common/text';
 import { createErrorEvent, type LogWriter } from '../log/LogEvent';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
 import type { Radio } from '../radio/Radio';
 import type { RadioAccess } from '../radio/RadioAccess';
-import { isRadioSuspended, limitRadioCall } from '../radio/radioCalls';
+import { withRadioTimeout } from '../radio/radioTimeout';
+import { BACKGROUND_REASON, BackgroundError, isRadioSuspended } from '../radio/suspension';
 import type { AppLifecycle } from '../system/AppLifecycle';
 
 export const POWER_UPDATE_INTERVAL_MS = 250;
@@ -29,8 +30,6 @@ export interface Interruption {
   /** The cause in the user's words. */
   readonly reason: string;
 }
-
-export class BackgroundError extends UserError {}
 
 interface Dependencies {
   readonly radio: Radio;
@@ -93,8 +92,7 @@ export class Broadcaster {
       },
     );
     lifecycle.onForegroundChange(() => {
-      if (isRadioSuspended(radio, lifecycle))
-        this.interrupt('background', 'The app went to the background');
+      if (isRadioSuspended(radio, lifecycle)) this.interrupt('background', BACKGROUND_REASON);
     });
   }
 
@@ -163,7 +161,7 @@ export class Broadcaster {
       this.setLive(null, describeError(error));
       throw error;
     });
-    await limitRadioCall(clock, confirmation);
+    await withRadioTimeout(clock, confirmation);
     // A confirmation that arrives after a power-off is out of date.
     if (access.status.bluetooth === 'on') this.setLive(request);
   }
@@ -172,7 +170,7 @@ export class Broadcaster {
     const { radio, clock } = this.dependencies;
     try {
       const confirmation = radio.stopAdvertising().then(() => this.confirmStop(reason));
-      await limitRadioCall(clock, confirmation);
+      await withRadioTimeout(clock, confirmation);
     } catch (error) {
       this.logError(error);
       if (!this.requested) this.setRequested(this.live);

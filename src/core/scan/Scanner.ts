@@ -9,14 +9,14 @@ import {
 } from 'mobx';
 
 import type { Proximity } from '../beacon/distance';
-import { BackgroundError } from '../broadcast/Broadcaster';
 import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import type { CoreServices } from '../createCoreServices';
 import { createErrorEvent } from '../log/LogEvent';
 import { BLOCKER_TITLES, BlockedError, findBluetoothBlocker } from '../radio/blockers';
-import { isRadioSuspended, limitRadioCall } from '../radio/radioCalls';
+import { withRadioTimeout } from '../radio/radioTimeout';
+import { BackgroundError, isRadioSuspended } from '../radio/suspension';
 import type { SavedBeacons } from './SavedBeacons';
 import {
   createBeaconLogEvent,
@@ -198,7 +198,7 @@ export class Scanner {
 
   private startRadio(request: ScanRequest, session: ScanSession): Promise<void> {
     const { radio, clock } = this.dependencies;
-    return limitRadioCall(
+    return withRadioTimeout(
       clock,
       radio.startScan(session.targetUuids, {
         onPacket: (packet) => session.addPacket(packet),
@@ -210,7 +210,7 @@ export class Scanner {
 
   private async stopRadio(reason?: string): Promise<void> {
     try {
-      await limitRadioCall(this.dependencies.clock, this.dependencies.radio.stopScan());
+      await withRadioTimeout(this.dependencies.clock, this.dependencies.radio.stopScan());
       this.endSession(reason);
     } catch (error) {
       this.logError(error);
@@ -230,7 +230,7 @@ export class Scanner {
 
     this.queue
       .run(async () => {
-        if (this.isSuspended()) return limitRadioCall(clock, radio.stopScan());
+        if (this.isSuspended()) return withRadioTimeout(clock, radio.stopScan());
         // A permission revoked in the background interrupts the scan through the reaction.
         await access.refreshStatus();
         if (this.request !== request || this.phase !== 'paused') return;

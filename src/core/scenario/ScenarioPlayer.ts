@@ -1,13 +1,13 @@
 import { action, compareStructural, computed, makeObservable, observableRef, reaction } from 'mobx';
 
-import { BackgroundError, type Broadcaster } from '../broadcast/Broadcaster';
+import { type Broadcaster } from '../broadcast/Broadcaster';
 import type { Clock } from '../common/Clock';
 import { Emitter } from '../common/Emitter';
 import { describeError, UserError } from '../common/errors';
 import { BLOCKER_TITLES, findBluetoothBlocker } from '../radio/blockers';
 import type { Radio } from '../radio/Radio';
 import type { RadioAccess } from '../radio/RadioAccess';
-import { isRadioSuspended } from '../radio/radioCalls';
+import { BACKGROUND_REASON, BackgroundError, isRadioSuspended } from '../radio/suspension';
 import type { AppLifecycle } from '../system/AppLifecycle';
 import type { Scenario } from './model';
 import type { Pause, Playback, PlaybackEvent } from './Playback';
@@ -60,7 +60,7 @@ export class ScenarioPlayer {
     );
     lifecycle.onForegroundChange(() => {
       if (!isRadioSuspended(radio, lifecycle)) return;
-      this.pauseClock({ cause: 'background', reason: 'The app went to the background' });
+      this.pauseClock({ cause: 'background', reason: BACKGROUND_REASON });
     });
     reaction(
       () => broadcaster.requested?.source,

@@ -1,7 +1,7 @@
-import { BackgroundError } from '../broadcast/Broadcaster';
 import { describeError } from '../common/errors';
 import type { CoreServices } from '../createCoreServices';
 import { BlockedError } from '../radio/blockers';
+import { BackgroundError } from '../radio/suspension';
 import type { ScanServices } from '../scan/createScanServices';
 import {
   createRefusal,

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../../../modules/beacon/BeaconModule';
-import { BackgroundError } from '../../core/broadcast/Broadcaster';
 import { describeError, UserError } from '../../core/common/errors';
+import { BackgroundError } from '../../core/radio/suspension';
 
 export const RESTART_BLUETOOTH = 'Turn Bluetooth off and on again.';
 
