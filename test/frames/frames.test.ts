@@ -185,4 +185,10 @@ describe('parseHexText', () => {
   test.each(['02011', '02 1 1a 5', '02011g', '0x'])('refuses %j', (text) => {
     expect(() => parseHexText(text)).toThrow('Not valid hex');
   });
+
+  test('splits no character when it quotes long text', () => {
+    expect(() => parseHexText(`a${'🚪'.repeat(80)}`)).toThrow(
+      expect.objectContaining({ detail: expect.stringContaining('🚪” has a character') }),
+    );
+  });
 });

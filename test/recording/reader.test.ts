@@ -90,6 +90,7 @@ test.each([
   ['Row 2: time is “2024-01-31T09:30:00.3”', RECORDING.replace('.250Z', '.3')],
   ['Row 2: time is “2024-02-30', RECORDING.replace('01-31', '02-30')],
   ['Row 2: uuid is “1234”', RECORDING.replace(LOBBY_UUID, '1234')],
+  ['🚪”, but must be 32 hex digits', RECORDING.replace(LOBBY_UUID, `a${'🚪'.repeat(60)}`)],
   ['Row 2: rssi is “-65.5”', RECORDING.replace('-65', '-65.5')],
   ['Row 2: rssi is empty', RECORDING.replace('-65', '')],
   ['Row 2: data is “2.01E+59”', RECORDING.replace(PAYLOADS.door, '2.01E+59')],

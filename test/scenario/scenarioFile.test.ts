@@ -66,6 +66,7 @@ test.each([
   [{ seconds: 5, becon: DOOR }, 'Step 2 has the unknown field "becon".'],
   [{ seconds: 5, ...DOOR }, 'Step 2 has the unknown field "label".'],
   [{ seconds: 5, beacon: DOOR, ramp_to: -70 }, 'Step 2 has the unknown field "ramp_to".'],
+  [{ seconds: 5, [`a${'🚪'.repeat(60)}`]: 1 }, '🚪…". A step takes'],
   [null, 'Step 2 is null.'],
 ])('the step %j is refused by position and field', (step, expectedDetail) => {
   expect(getRejectionDetail(createFileText({ steps: [{ seconds: 1 }, step] }))).toContain(

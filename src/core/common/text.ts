@@ -17,6 +17,11 @@ export function truncateText(text: string, maxCodePoints: number): string {
   return result;
 }
 
+/** Quotes at most `maxCodePoints` of the user's text, for an error message. */
+export function quoteText(text: string, maxCodePoints = 48): string {
+  return `“${truncateText(text, maxCodePoints)}”`;
+}
+
 /** Orders by UTF-16 code unit, which gives the same order on every device and in every locale. */
 export function compareCodeUnits(left: string, right: string): number {
   if (left === right) return 0;

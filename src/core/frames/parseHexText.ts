@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 
 import { UserError } from '../common/errors';
+import { quoteText } from '../common/text';
 
 // The punctuation of hex dumps, array literals and Foundation's "<0201 061a>" descriptions.
 const SEPARATORS = /[\s\u200B-\u200F\u2060,;:\-\u2010-\u2014"'`“”‘’<>()[\]{}]+|(?=\\x)/;
@@ -13,7 +14,7 @@ function getGroupDigits(group: string): string {
   if (digits && digits.length % 2 === 0) return digits;
   const problem = digits ? 'has an odd number of digits' : 'has a character other than 0–9 and A–F';
   throw new UserError('Not valid hex', {
-    detail: `“${group.slice(0, MAX_QUOTED_LENGTH)}” ${problem}`,
+    detail: `${quoteText(group, MAX_QUOTED_LENGTH)} ${problem}`,
   });
 }
 

@@ -7,11 +7,10 @@ import {
   uuidSchema,
 } from '../beacon/fields';
 import { UserError } from '../common/errors';
-import { formatInteger, truncateText } from '../common/text';
+import { formatInteger, quoteText } from '../common/text';
 import type { BeaconInput, GroupInput } from '../library/model';
 
 const MAX_LINK_LENGTH = 2_000;
-const MAX_QUOTED_LENGTH = 48;
 // React Native's URL class gives no host or path for a custom scheme.
 const LINK_PATTERN = /^blebeacon:([^?#]*)\??([^#]*)/i;
 /** expo-dev-client opens a development build through the app's own scheme, with this host. */
@@ -52,10 +51,6 @@ export type AutomationLink =
 
 function createRejection(detail: string): UserError {
   return new UserError('Not a valid link', { detail });
-}
-
-function quoteText(text: string): string {
-  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
 function splitLink(url: string): { path: string; query: string } {

@@ -1,7 +1,7 @@
 import { hex } from '@scure/base';
 
 import { MAX_IDENTIFIER, parseIntegerText, UUID_PATTERN, uuidSchema } from '../beacon/fields';
-import { formatSigned } from '../common/text';
+import { formatSigned, quoteText } from '../common/text';
 import { parseHexText } from '../frames/parseHexText';
 import { RECORDING_COLUMNS, type RecordedSighting, type RecordingColumn } from './recordingFormat';
 
@@ -21,7 +21,7 @@ const TIMESTAMP =
 export class RowError extends Error {}
 
 function createCellError(column: RecordingColumn, text: string, expectation: string): RowError {
-  const actual = text === '' ? 'empty' : `“${text.slice(0, MAX_QUOTED_LENGTH)}”`;
+  const actual = text === '' ? 'empty' : quoteText(text, MAX_QUOTED_LENGTH);
   return new RowError(`${column} is ${actual}, but must be ${expectation}`);
 }
 

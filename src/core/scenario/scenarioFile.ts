@@ -4,6 +4,7 @@ import { measuredPowerSchema, nameSchema } from '../beacon/fields';
 import { formatInteger } from '../common/text';
 import {
   createRejection,
+  describeValue,
   listSchema,
   parseDocument,
   parseSection,
@@ -25,7 +26,6 @@ export const SCENARIO_FORMAT: DocumentFormat = {
   rejectionMessage: 'Not a valid scenario',
 };
 
-const MAX_QUOTED_KEY_LENGTH = 48;
 const ANNOTATION_KEY = /^(comment|description|notes?|[_$].*)$/;
 
 const fileSchema = z.object({
@@ -48,10 +48,6 @@ const repeatLikeSchema = repeatSchema.or(z.literal(true));
 const FILE_KEYS = ['format', 'version', ...Object.keys(fileSchema.shape)];
 const STEP_KEYS = Object.keys(stepSchema.shape);
 
-function quoteKey(key: string): string {
-  return JSON.stringify(key.slice(0, MAX_QUOTED_KEY_LENGTH));
-}
-
 /** `beacon` and `rampTo` are optional, so ignoring a misspelt key would change what is played. */
 function assertKnownStepKeys(value: unknown, location: string): void {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return;
@@ -61,7 +57,7 @@ function assertKnownStepKeys(value: unknown, location: string): void {
   if (unknownKey === undefined) return;
   throw createRejection(
     SCENARIO_FORMAT,
-    `${location} has the unknown field ${quoteKey(unknownKey)}. A step takes "seconds", "beacon", "rampTo" and "comment".`,
+    `${location} has the unknown field ${describeValue(unknownKey)}. A step takes "seconds", "beacon", "rampTo" and "comment".`,
   );
 }
 
@@ -74,7 +70,7 @@ function assertNoMisspeltRepeat(document: Record<string, unknown>): void {
   if (suspectKey === undefined) return;
   throw createRejection(
     SCENARIO_FORMAT,
-    `The file has the unknown field ${quoteKey(suspectKey)} and no "repeat". Rename it, or add "repeat".`,
+    `The file has the unknown field ${describeValue(suspectKey)} and no "repeat". Rename it, or add "repeat".`,
   );
 }
 

@@ -120,7 +120,7 @@ export function serializeDocument(format: DocumentFormat, content: object): stri
   return `${json.replaceAll('\uFFFD', '\\ufffd')}\n`;
 }
 
-function describeValue(value: unknown): string {
+export function describeValue(value: unknown): string {
   if (value === undefined) return 'missing';
   if (Array.isArray(value)) return 'a list';
   if (typeof value === 'object' && value !== null) return 'an object';
