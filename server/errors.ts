@@ -1,7 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '../src/core/common/durations';
 import { describeError } from '../src/core/common/errors';
 import { formatCount } from '../src/core/common/text';
 import { SyncError } from '../src/core/sync/SyncClient';
-import { HOUR_MS, MINUTE_MS } from './durations';
 
 function formatDelay(delayMs: number): string {
   if (delayMs > HOUR_MS) return formatCount(Math.ceil(delayMs / HOUR_MS), 'hour');

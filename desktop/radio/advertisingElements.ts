@@ -1,7 +1,6 @@
 // BlueZ and noble deliver parsed fields. These functions restore the payload that the decoder reads.
-import { MANUFACTURER_DATA_TYPE } from '../../src/core/beacon/encode';
+import { MANUFACTURER_DATA_TYPE, SERVICE_DATA_TYPE } from '../../src/core/beacon/encode';
 
-const SERVICE_DATA_TYPE = 0x16;
 const HEADER_LENGTH = 4;
 /** A 16-bit UUID: alone, as noble gives it, or inside the Bluetooth base UUID, as BlueZ does. */
 const SHORT_SERVICE_UUID = /^(?:0000)?([0-9a-f]{4})(?:-0000-1000-8000-00805f9b34fb)?$/;

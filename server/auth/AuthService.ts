@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { Clock } from '../../src/core/common/Clock';
+import { DAY_MS, HOUR_MS } from '../../src/core/common/durations';
 import type { Challenge, CodeAnswer, Credentials } from '../../src/core/sync/protocol';
-import { DAY_MS, HOUR_MS } from '../durations';
 import { createUnauthorizedError } from '../errors';
 import type { AccountStore, Session } from '../Store';
 import { OneTimeCodes, type AuthDependencies } from './OneTimeCodes';

@@ -1,6 +1,7 @@
 import { createHmac, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 
 import type { Clock } from '../../src/core/common/Clock';
+import { MINUTE_MS } from '../../src/core/common/durations';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
@@ -8,7 +9,6 @@ import {
   type CodeAnswer,
 } from '../../src/core/sync/protocol';
 import { SyncError } from '../../src/core/sync/SyncClient';
-import { MINUTE_MS } from '../durations';
 import { createCodeMail } from '../mail/createCodeMail';
 import type { Mailer } from '../mail/Mailer';
 import type { AddressState, AddressTransaction, CodePurpose, Store } from '../Store';

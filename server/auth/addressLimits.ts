@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/core/common/durations';
 import { createRateLimitError } from '../errors';
 import type { AddressState } from '../Store';
 

@@ -6,10 +6,10 @@ import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { HOUR_MS } from '../../src/core/common/durations';
 import { isLoopbackHost, parseUrl } from '../../src/core/sync/serverUrl';
 import { AuthService } from '../auth/AuthService';
 import type { AuthDependencies } from '../auth/OneTimeCodes';
-import { HOUR_MS } from '../durations';
 import { SyncService } from '../sync/SyncService';
 import { registerAccountRoutes } from './accountRoutes';
 import { sendErrorResponse } from './errorResponses';

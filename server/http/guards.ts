@@ -1,9 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { HOUR_MS, MINUTE_MS } from '../../src/core/common/durations';
 import { isLoopbackHost } from '../../src/core/sync/serverUrl';
 import { SyncError } from '../../src/core/sync/SyncClient';
 import type { AuthService } from '../auth/AuthService';
-import { HOUR_MS, MINUTE_MS } from '../durations';
 import { createUnauthorizedError } from '../errors';
 import type { Session } from '../Store';
 import { createRateLimitHook, type RateLimits, type RequestHook } from './rateLimits';

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../../src/core/common/durations';
 import { formatInteger } from '../../src/core/common/text';
 import { MAX_ROW_COUNT } from '../../src/core/library/model';
 import { compareRows } from '../../src/core/sync/compareRows';
 import type { PushResult } from '../../src/core/sync/protocol';
 import { getRowKey, syncRowSchema, type SyncRow } from '../../src/core/sync/syncRow';
-import { MINUTE_MS } from '../durations';
 import type { RowWrite } from '../Store';
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;

@@ -16,6 +16,10 @@ export function isCalibrated(measuredPower: number): boolean {
   return measuredPower >= MIN_MEASURED_POWER && measuredPower <= MAX_MEASURED_POWER;
 }
 
+export function clampMeasuredPower(measuredPower: number): number {
+  return Math.min(Math.max(measuredPower, MIN_MEASURED_POWER), MAX_MEASURED_POWER);
+}
+
 export function roundDistance(distanceM: number): number {
   return Math.round(distanceM * 100) / 100;
 }

@@ -4,6 +4,7 @@ import type { IBeacon } from './identity';
 
 export const APPLE_COMPANY_ID = 0x004c;
 export const MANUFACTURER_DATA_TYPE = 0xff;
+export const SERVICE_DATA_TYPE = 0x16;
 export const IBEACON_SUBTYPE = 0x02;
 /** The byte count of UUID, major, minor and measured power. */
 export const IBEACON_BODY_LENGTH = 0x15;

@@ -1,10 +1,10 @@
 import { hex } from '@scure/base';
 
+import { SERVICE_DATA_TYPE } from '../beacon/encode';
 import { readInt8, readUint16BE, readUint16LE, readUint32BE, readUint8 } from './bytes';
 import { getElementEnd, getElementType, getValueLength, VALUE_OFFSET } from './elements';
 import type { EddystoneFrame, NoFrame } from './Frame';
 
-const SERVICE_DATA_TYPE = 0x16;
 const EDDYSTONE_SERVICE_UUID = 0xfeaa;
 const SERVICE_UUID_LENGTH = 2;
 

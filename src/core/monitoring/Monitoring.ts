@@ -11,13 +11,18 @@ import { z } from 'zod';
 import { describeError, UserError } from '../common/errors';
 import { SerialQueue } from '../common/SerialQueue';
 import type { CoreServices } from '../createCoreServices';
-import type { MonitoredRegion, RegionInput } from '../library/model';
+import type { RegionInput } from '../library/model';
 import { BlockedError, type Blocker } from '../radio/blockers';
 import { StoredValue } from '../storage/StoredValue';
 import { assignSlots } from './assignSlots';
 import { drainEventQueue } from './drainEventQueue';
 import { compareFilters } from './regionFilter';
-import type { RegionMonitor, RegionSpec, RegionStatus } from './RegionMonitor';
+import {
+  createRegionSpec,
+  type RegionMonitor,
+  type RegionSpec,
+  type RegionStatus,
+} from './RegionMonitor';
 
 type Dependencies = Pick<
   CoreServices,
@@ -25,11 +30,6 @@ type Dependencies = Pick<
 > & { readonly regionMonitor: RegionMonitor };
 
 export class DuplicateRegionError extends UserError {}
-
-function createRegionSpec(region: MonitoredRegion): RegionSpec {
-  const { id, proximityUuid, major, minor, notifyEntry, notifyExit } = region;
-  return { id, proximityUuid, major, minor, notifyEntry, notifyExit };
-}
 
 /** Keeps the native region monitor in step with the library, and brings its results to the app. */
 export class Monitoring {

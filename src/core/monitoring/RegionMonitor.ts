@@ -10,6 +10,12 @@ export interface RegionSpec {
   readonly notifyExit: boolean;
 }
 
+/** Returns a plain object that has only the fields of a `RegionSpec`. */
+export function createRegionSpec(region: RegionSpec): RegionSpec {
+  const { id, proximityUuid, major, minor, notifyEntry, notifyExit } = region;
+  return { id, proximityUuid, major, minor, notifyEntry, notifyExit };
+}
+
 export type RegionState = 'unknown' | 'inside' | 'outside';
 
 export interface RegionStatus {

@@ -1,12 +1,13 @@
 import { hasSignal } from '../beacon/distance';
 import { comparePairs, type BeaconIdentity, type MajorMinor } from '../beacon/identity';
+import { MINUTE_MS } from '../common/durations';
 import { compareCodeUnits } from '../common/text';
 import type { BeaconReading, TrackerSettings } from './BeaconReading';
 import type { Sighting } from './Sighting';
 import { TrackedBeacon } from './TrackedBeacon';
 
 export const MAX_BEACON_COUNT = 20_000;
-export const STALE_RETENTION_MS = 5 * 60_000;
+export const STALE_RETENTION_MS = 5 * MINUTE_MS;
 
 export type BeaconEventType = 'beacon_found' | 'beacon_stale' | 'beacon_returned';
 type BeaconEventListener = (type: BeaconEventType, beacon: BeaconIdentity) => void;

@@ -1,7 +1,6 @@
 import { action, makeObservable, observableRef, reaction } from 'mobx';
 
-import { hasSignal } from '../beacon/distance';
-import { MAX_MEASURED_POWER, MIN_MEASURED_POWER } from '../beacon/fields';
+import { clampMeasuredPower, hasSignal } from '../beacon/distance';
 import { comparePairs, type BeaconIdentity } from '../beacon/identity';
 import type { Clock } from '../common/Clock';
 import type { Unsubscribe } from '../common/Emitter';
@@ -45,7 +44,7 @@ function summarizeSamples(samples: readonly number[]): CalibrationResult {
   const trimCount = Math.floor(sampleCount * TRIMMED_FRACTION);
   const sortedSamples = [...samples].sort((left, right) => left - right);
   const level = Math.round(getMean(sortedSamples.slice(trimCount, sampleCount - trimCount)));
-  const measuredPower = Math.min(Math.max(level, MIN_MEASURED_POWER), MAX_MEASURED_POWER);
+  const measuredPower = clampMeasuredPower(level);
   const mean = getMean(samples);
   const spreadDb = Math.sqrt(getMean(samples.map((rssi) => (rssi - mean) ** 2)));
   return { measuredPower, spreadDb, sampleCount, isClamped: measuredPower !== level };

@@ -2,7 +2,7 @@
 // so advertising another measured power moves the estimate.
 import { z } from 'zod';
 
-import { estimateDistance, getPathLossDb } from '../beacon/distance';
+import { clampMeasuredPower, estimateDistance, getPathLossDb } from '../beacon/distance';
 import {
   DEFAULT_MEASURED_POWER,
   MAX_MEASURED_POWER,
@@ -46,7 +46,7 @@ export function solveAppearAt(
   const rssi = Math.min(-1, calibratedPower - getPathLossDb(actualDistanceM, pathLossN));
   const getDistanceM = (power: number): number => estimateDistance(power, rssi, pathLossN) ?? 0;
   const idealPower = Math.round(rssi + getPathLossDb(targetDistanceM, pathLossN));
-  const measuredPower = Math.min(MAX_MEASURED_POWER, Math.max(MIN_MEASURED_POWER, idealPower));
+  const measuredPower = clampMeasuredPower(idealPower);
   const minDistanceM = getDistanceM(MIN_MEASURED_POWER);
   const maxDistanceM = getDistanceM(MAX_MEASURED_POWER);
   return {

@@ -1,13 +1,11 @@
 // The wording that the screens, the log and the CLI share.
 import { formatPair } from '../beacon/identity';
+import { HOUR_MS, MINUTE_MS } from '../common/durations';
 import { UserError } from '../common/errors';
 import { formatCount, formatDbm, formatInteger, formatSigned } from '../common/text';
 import type { Scenario, ScenarioStep } from './model';
 import type { StepStart } from './Playback';
 import { Timeline, type ScheduledStep } from './Timeline';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 3_600_000;
 
 function splitDuration(durationMs: number): { hours: number; minutes: number; seconds: number } {
   return {

@@ -1,6 +1,7 @@
 import { action, makeObservable, observableRef } from 'mobx';
 
 import type { CancelTimer } from '../common/Clock';
+import { HOUR_MS, MINUTE_MS } from '../common/durations';
 import type { Unsubscribe } from '../common/Emitter';
 import { describeError } from '../common/errors';
 import type { Platform } from '../Platform';
@@ -15,8 +16,8 @@ const HOLD_SECONDS = 25;
 /** Limits the request rate when a server ends each hold early, as it does while shutting down. */
 const MIN_EMPTY_HOLD_MS = 1000;
 const MIN_BACKOFF_MS = 1000;
-const MAX_BACKOFF_MS = 5 * 60_000;
-const MAX_RETRY_AFTER_MS = 60 * 60_000;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 interface SyncFailure {
   /** Null for a failure of the device's storage. */

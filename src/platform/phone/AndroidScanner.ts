@@ -2,6 +2,7 @@ import { base64 } from '@scure/base';
 import type { BleError, BleManager, Device, ScanMode } from 'react-native-ble-plx';
 
 import type { CancelTimer, Clock } from '../../core/common/Clock';
+import { MINUTE_MS } from '../../core/common/durations';
 import { SerialQueue } from '../../core/common/SerialQueue';
 import type { ScanListener } from '../../core/radio/Radio';
 import type { AppLifecycle } from '../../core/system/AppLifecycle';
@@ -12,7 +13,7 @@ const LOW_LATENCY: ScanMode.LowLatency = 2;
 const MAX_STARTS_PER_WINDOW = 3;
 const START_WINDOW_MS = 31_000;
 /** Android demotes a long scan to opportunistic, on some builds after 5 minutes. */
-const RESTART_INTERVAL_MS = 4 * 60_000;
+const RESTART_INTERVAL_MS = 4 * MINUTE_MS;
 
 interface Dependencies {
   readonly getBleManager: () => BleManager;

@@ -1,11 +1,5 @@
 import type { BeaconModule } from '../../../modules/beacon/BeaconModule';
-import type { RegionMonitor, RegionSpec } from '../../core/monitoring/RegionMonitor';
-
-/** Native converters read plain objects and arrays only, so a MobX proxy must not reach them. */
-function copySpec(region: RegionSpec): RegionSpec {
-  const { id, proximityUuid, major, minor, notifyEntry, notifyExit } = region;
-  return { id, proximityUuid, major, minor, notifyEntry, notifyExit };
-}
+import { createRegionSpec, type RegionMonitor } from '../../core/monitoring/RegionMonitor';
 
 export function createRegionMonitor(
   nativeModule: BeaconModule,
@@ -13,7 +7,8 @@ export function createRegionMonitor(
 ): RegionMonitor {
   return {
     exitDelaySeconds,
-    setRegions: (regions) => nativeModule.setRegions(regions.map(copySpec)),
+    // Native converters read plain objects and arrays only, so a MobX proxy must not reach them.
+    setRegions: (regions) => nativeModule.setRegions(regions.map(createRegionSpec)),
     getRegionStatuses: () => nativeModule.getRegionStatuses(),
     getQueuedEvents: () => nativeModule.getQueuedEvents(),
     acknowledgeEvents: (eventIds) => nativeModule.acknowledgeEvents([...eventIds]),

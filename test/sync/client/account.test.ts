@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { HOUR_MS } from '../../../server/durations';
+import { HOUR_MS } from '../../../src/core/common/durations';
 import { DOOR_BEACON, LOBBY_GROUP } from '../../support/testPlatform';
 import { FIRST_PULL, LOBBY_REGION } from '../support/rows';
 import {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAY_MS } from '../../../server/durations';
+import { DAY_MS } from '../../../src/core/common/durations';
 import { DOOR_BEACON } from '../../support/testPlatform';
 import { LOBBY_REGION } from '../support/rows';
 import { createSyncedPair, type Device, type Simulation } from '../support/Simulation';

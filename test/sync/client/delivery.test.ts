@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY_MS, MINUTE_MS } from '../../../server/durations';
+import { DAY_MS, MINUTE_MS } from '../../../src/core/common/durations';
 import { SyncError } from '../../../src/core/sync/SyncClient';
 import { DOOR_BEACON, LOBBY_GROUP } from '../../support/testPlatform';
 import { createNetworkError } from '../support/FakeNetwork';

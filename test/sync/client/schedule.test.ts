@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR_MS, MINUTE_MS } from '../../../server/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/core/common/durations';
 import { SyncError } from '../../../src/core/sync/SyncClient';
 import { createNetworkError } from '../support/FakeNetwork';
 import { createSyncedPair } from '../support/Simulation';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../server/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/core/common/durations';
 import { createEmail, requestAnswer, signIn } from '../support/Inbox';
 import type { ContractTarget } from './ContractTarget';
 

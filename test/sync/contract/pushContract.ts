@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { DAY_MS, MINUTE_MS } from '../../../server/durations';
+import { DAY_MS, MINUTE_MS } from '../../../src/core/common/durations';
 import { signIn } from '../support/Inbox';
 import { createBeaconRow, createGroupRow, createRegionRow, pullAllRows } from '../support/rows';
 import type { ContractTarget } from './ContractTarget';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY_MS } from '../../../server/durations';
+import { DAY_MS } from '../../../src/core/common/durations';
 import { requestAnswer, requestDeletionAnswer, signIn } from '../support/Inbox';
 import { createGroupRow, FIRST_PULL } from '../support/rows';
 import { getOutcome } from './codeContract';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import { DAY_MS } from '../../../server/durations';
+import { DAY_MS } from '../../../src/core/common/durations';
 import { systemClock } from '../../../src/platform/systemClock';
 import { createDeployment, type Deployment } from '../support/deployment';
 import { createEmail, requestAnswer, signIn } from '../support/Inbox';

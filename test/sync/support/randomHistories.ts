@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 
 import fc from 'fast-check';
 
-import { DAY_MS, MINUTE_MS } from '../../../server/durations';
+import { DAY_MS, MINUTE_MS } from '../../../src/core/common/durations';
 import { UserError } from '../../../src/core/common/errors';
 import { compareRows } from '../../../src/core/sync/compareRows';
 import { convertToSyncRow, LOCAL_TABLES } from '../../../src/core/sync/localRows';
