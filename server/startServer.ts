@@ -9,7 +9,7 @@ import type { Settings } from './settings';
 
 interface RunningServer {
   readonly url: string;
-  /** Answers the held pulls, finishes the requests in progress and closes the connections. */
+  /** Answers the long polls, finishes the requests in progress and closes the connections. */
   close(): Promise<void>;
 }
 

@@ -28,7 +28,7 @@ function hasSecret({ headers }: FastifyRequest, secret: string): boolean {
 }
 
 /** A Fastify plugin with the routes that need the per-launch secret. */
-export async function deviceRoutes(
+export async function registerDeviceRoutes(
   scope: FastifyInstance,
   { device, secret }: { device: Device; secret: string },
 ): Promise<void> {

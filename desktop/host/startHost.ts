@@ -6,7 +6,7 @@ import { fastify } from 'fastify';
 import { UserError } from '../../src/core/common/errors';
 import { HOST_PATHS } from '../../src/platform/desktop/hostProtocol';
 import { registerAppRoutes } from './appRoutes';
-import { deviceRoutes, type Device } from './deviceRoutes';
+import { registerDeviceRoutes, type Device } from './deviceRoutes';
 import { isSameOriginRequest, LOOPBACK_ADDRESS } from './isSameOriginRequest';
 
 const SERVER_NAME = 'ble-beacon-simulator';
@@ -80,7 +80,7 @@ export async function startHost({ device, appDirectory, port }: HostOptions): Pr
     }
   });
   await registerAppRoutes(server, appDirectory);
-  await server.register(deviceRoutes, { device, secret });
+  await server.register(registerDeviceRoutes, { device, secret });
 
   const origin = await server
     .listen({ host: LOOPBACK_ADDRESS, port })

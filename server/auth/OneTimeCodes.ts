@@ -35,7 +35,7 @@ interface CodeScope {
   readonly email?: string;
 }
 
-function createVoidCodeError(): SyncError {
+function createInvalidCodeError(): SyncError {
   return new SyncError('invalid-code', 'This code is no longer valid. Ask for a new one');
 }
 
@@ -69,7 +69,7 @@ export class OneTimeCodes {
     try {
       await mailer.sendMail(createCodeMail(email, purpose, code));
     } catch (cause) {
-      await this.refundSend(email, challengeId);
+      await this.rollBackSend(email, challengeId);
       const message = 'The server could not send the e-mail. Check the address, or try again later';
       throw new SyncError('mail-failed', message, { cause });
     }
@@ -84,7 +84,7 @@ export class OneTimeCodes {
   ): Promise<Result> {
     const { store, clock } = this.dependencies;
     const email = await store.accounts.findChallengeEmail(answer.challengeId);
-    if (!email || (scope.email && scope.email !== email)) throw createVoidCodeError();
+    if (!email || (scope.email && scope.email !== email)) throw createInvalidCodeError();
 
     const redemption = await store.accounts.transact(email, async (transaction) => {
       const { challenge, failureTimes } = transaction.state;
@@ -94,7 +94,7 @@ export class OneTimeCodes {
         challenge.purpose === scope.purpose &&
         challenge.expiresAt > now &&
         challenge.attemptCount < MAX_ATTEMPT_COUNT;
-      if (!isUsable) throw createVoidCodeError();
+      if (!isUsable) throw createInvalidCodeError();
       assertFailureLimit(transaction.state, now);
 
       const answerHash = this.hashCode(email, answer);
@@ -114,7 +114,7 @@ export class OneTimeCodes {
   }
 
   /** A mail outage must not use up the address's send limits. */
-  private refundSend(email: string, challengeId: string): Promise<void> {
+  private rollBackSend(email: string, challengeId: string): Promise<void> {
     return this.dependencies.store.accounts.transact(email, async (transaction) => {
       const { challenge, sendTimes } = transaction.state;
       if (challenge?.id !== challengeId) return;

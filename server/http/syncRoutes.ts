@@ -50,15 +50,15 @@ const pullQuerySchema = z.object({
 });
 
 /** Returns a signal that aborts when the client disconnects or the server shuts down. */
-function createHoldSignal(reply: FastifyReply, shutdownSignal: AbortSignal): AbortSignal {
+function createLongPollSignal(reply: FastifyReply, shutdownSignal: AbortSignal): AbortSignal {
   if (shutdownSignal.aborted || reply.raw.destroyed) return AbortSignal.abort();
   const controller = new AbortController();
-  const endHold = (): void => {
-    shutdownSignal.removeEventListener('abort', endHold);
+  const abortLongPoll = (): void => {
+    shutdownSignal.removeEventListener('abort', abortLongPoll);
     controller.abort();
   };
-  shutdownSignal.addEventListener('abort', endHold);
-  reply.raw.once('close', endHold);
+  shutdownSignal.addEventListener('abort', abortLongPoll);
+  reply.raw.once('close', abortLongPoll);
   return controller.signal;
 }
 
@@ -91,7 +91,7 @@ export function registerSyncRoutes(
     },
     handler: (request, reply) => {
       const { cursor = null, wait: waitSeconds } = request.query;
-      const signal = waitSeconds > 0 ? createHoldSignal(reply, shutdownSignal) : undefined;
+      const signal = waitSeconds > 0 ? createLongPollSignal(reply, shutdownSignal) : undefined;
       return sync.pullRows(getSession(request), { cursor, waitSeconds }, signal);
     },
   });

@@ -37,7 +37,7 @@ export class SyncService {
     return { results: plan.results, serverTime: this.clock.getEpochMs() };
   }
 
-  /** Aborting `signal` ends the hold early, with an empty page. */
+  /** Aborting `signal` ends a long poll early, with an empty page. */
   async pullRows(
     session: Session,
     request: PullRequest,

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import type { Unsubscribe } from '../../src/core/common/Emitter';
 
-/** Delivers change events to the held pulls of one server instance, by user id. */
+/** Delivers change events to the long polls of one server instance, by user id. */
 export class UserChanges {
   private readonly emitter = new EventEmitter().setMaxListeners(Infinity);
 

@@ -78,7 +78,7 @@ describe('waitForWindowClose', () => {
   let outcome: string;
   let exitBrowser: (failure: UserError | null) => void;
 
-  async function holdClientCount(count: number, durationMs: number) {
+  async function advanceWithClientCount(count: number, durationMs: number) {
     clientCount = count;
     await vi.advanceTimersByTimeAsync(durationMs);
   }
@@ -99,47 +99,47 @@ describe('waitForWindowClose', () => {
   afterEach(() => vi.useRealTimers());
 
   it('keeps waiting through a reload', async () => {
-    await holdClientCount(1, 1_000);
-    await holdClientCount(0, 5_000);
-    await holdClientCount(1, 200_000);
+    await advanceWithClientCount(1, 1_000);
+    await advanceWithClientCount(0, 5_000);
+    await advanceWithClientCount(1, 200_000);
     expect(outcome).toBe('waiting');
   });
 
   it('ends when the browser outlives its window', async () => {
-    await holdClientCount(1, 1_000);
-    await holdClientCount(0, 15_000);
+    await advanceWithClientCount(1, 1_000);
+    await advanceWithClientCount(0, 15_000);
     expect(outcome).toBe('closed');
   });
 
   it('ends at once when the browser exits with its window', async () => {
-    await holdClientCount(1, 1_000);
+    await advanceWithClientCount(1, 1_000);
     exitBrowser(null);
-    await holdClientCount(0, 250);
+    await advanceWithClientCount(0, 250);
     expect(outcome).toBe('closed');
   });
 
   it('keeps waiting when an earlier browser process opens the window', async () => {
     exitBrowser(null);
-    await holdClientCount(0, 5_000);
-    await holdClientCount(1, 200_000);
+    await advanceWithClientCount(0, 5_000);
+    await advanceWithClientCount(1, 200_000);
     expect(outcome).toBe('waiting');
   });
 
   it("rejects with the browser's failure", async () => {
     exitBrowser(new UserError('No display'));
-    await holdClientCount(0, 0);
+    await advanceWithClientCount(0, 0);
     expect(outcome).toBe('No display');
   });
 
   it('omits the start-up remedy when the browser crashes later', async () => {
-    await holdClientCount(1, 1_000);
+    await advanceWithClientCount(1, 1_000);
     exitBrowser(new UserError('No display'));
-    await holdClientCount(0, 0);
+    await advanceWithClientCount(0, 0);
     expect(outcome).toBe('The window closed unexpectedly.');
   });
 
   it('rejects when no window ever connects', async () => {
-    await holdClientCount(0, 120_000);
+    await advanceWithClientCount(0, 120_000);
     expect(outcome).toBe('The window did not open');
   });
 });

@@ -93,7 +93,7 @@ export class Scanner {
         this.interrupt(BLOCKER_TITLES[blocker]);
       },
     );
-    lifecycle.onForegroundChange(() => this.followLifecycle());
+    lifecycle.onForegroundChange(() => this.applyLifecycleState());
   }
 
   /** True from the radio's confirmation until the scan ends, including a pause. */
@@ -193,7 +193,7 @@ export class Scanner {
     // superseded is running, and stays so if the queued stop fails.
     if (this.interruptionCount !== initialInterruptionCount) return;
     this.beginSession(request, session);
-    this.followLifecycle();
+    this.applyLifecycleState();
   }
 
   private startRadio(request: ScanRequest, session: ScanSession): Promise<void> {
@@ -215,12 +215,12 @@ export class Scanner {
     } catch (error) {
       this.logError(error);
       if (!this.request && this.isScanning) this.setRequest(this.confirmedRequest);
-      this.followLifecycle();
+      this.applyLifecycleState();
       throw error;
     }
   }
 
-  private followLifecycle(): void {
+  private applyLifecycleState(): void {
     const { request, session } = this;
     const { radio, access, clock } = this.dependencies;
     if (!request || !session || request !== this.confirmedRequest) return;

@@ -45,9 +45,9 @@ interface DetailsFormValues {
 type ScenarioDetails = Pick<Scenario, 'name' | 'repeat'>;
 
 export function createDetailsFormSchema(
-  isNameFree: (name: string) => boolean,
+  isNameAvailable: (name: string) => boolean,
 ): z.ZodType<ScenarioDetails, DetailsFormValues> {
-  const name = nameSchema.refine(isNameFree, 'Another scenario has this name');
+  const name = nameSchema.refine(isNameAvailable, 'Another scenario has this name');
   return z
     .discriminatedUnion('isEndless', [
       z.object({ isEndless: z.literal(true), name, repeatCount: z.string() }),

@@ -48,7 +48,7 @@ export class Ownership {
     // Inside the transaction, the check sees an edit or an import that was still being saved.
     return database.transact((changes) => {
       if (!this.owner) {
-        this.stageAdoption(changes, claimant);
+        this.stageFirstOwner(changes, claimant);
       } else if (library.rowCount === 0 && replica.outbox.unsentCount === 0) {
         this.stageTransfer(changes, claimant, 'replace');
       } else {
@@ -64,7 +64,7 @@ export class Ownership {
   }
 
   /** No server knows an unowned library's rows, so its tombstones would only use up the quota. */
-  private stageAdoption(changes: ChangeSet, owner: Owner): void {
+  private stageFirstOwner(changes: ChangeSet, owner: Owner): void {
     this.stageRemovals(changes, (row) => row.deleted);
     this.stageOwner(changes, owner);
   }

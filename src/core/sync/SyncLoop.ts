@@ -12,9 +12,9 @@ import { hasErrorCode, SyncError, type SyncClient, type SyncErrorCode } from './
 
 const EDIT_DEBOUNCE_MS = 1000;
 /** Below the 30 s after which many proxies close an idle request. */
-const HOLD_SECONDS = 25;
-/** Limits the request rate when a server ends each hold early, as it does while shutting down. */
-const MIN_EMPTY_HOLD_MS = 1000;
+const LONG_POLL_SECONDS = 25;
+/** Limits the request rate when a server ends each long poll early, as during its shutdown. */
+const MIN_EMPTY_POLL_INTERVAL_MS = 1000;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 const MAX_RETRY_AFTER_MS = HOUR_MS;
@@ -35,7 +35,7 @@ interface Dependencies extends Pick<Platform, 'clock' | 'random' | 'lifecycle' |
 
 /**
  * Syncs for one session, from construction until `stop`. It has at most one call in flight: a
- * trigger aborts the held pull, so responses are always merged in the server's order.
+ * trigger aborts the long poll, so responses are always merged in the server's order.
  */
 export class SyncLoop {
   isSyncing = true;
@@ -49,7 +49,7 @@ export class SyncLoop {
   private triggerController = new AbortController();
   private cancelDebounce: CancelTimer | null = null;
   private syncFailureCount = 0;
-  private holdFailureCount = 0;
+  private longPollFailureCount = 0;
 
   constructor(dependencies: Dependencies) {
     const { lifecycle, syncPlatform, replica } = dependencies;
@@ -96,7 +96,7 @@ export class SyncLoop {
     while (!this.stopController.signal.aborted) {
       this.triggerController = new AbortController();
       const isSynced = await this.runSync();
-      if (isSynced) await this.holdPulls();
+      if (isSynced) await this.runLongPolls();
     }
   }
 
@@ -122,15 +122,15 @@ export class SyncLoop {
   }
 
   /** Merges changes as they happen, and returns when a full sync is due. */
-  private async holdPulls(): Promise<void> {
+  private async runLongPolls(): Promise<void> {
     const { clock, lifecycle, replica } = this.dependencies;
     const { signal } = this.triggerController;
     if (!lifecycle.isForeground()) return waitForAbort(clock, signal);
     try {
       while (!signal.aborted) {
-        const earliestEndMs = clock.getMonotonicMs() + MIN_EMPTY_HOLD_MS;
-        const page = await this.pullPage(HOLD_SECONDS, signal);
-        this.holdFailureCount = 0;
+        const earliestEndMs = clock.getMonotonicMs() + MIN_EMPTY_POLL_INTERVAL_MS;
+        const page = await this.pullPage(LONG_POLL_SECONDS, signal);
+        this.longPollFailureCount = 0;
         if (page.hasMore) return;
         await replica.recordSyncTime();
         const pauseMs = earliestEndMs - clock.getMonotonicMs();
@@ -138,9 +138,9 @@ export class SyncLoop {
       }
     } catch (error) {
       if (signal.aborted) return;
-      // The status is left to the sync that follows: a proxy may cut only the held requests.
-      this.holdFailureCount += 1;
-      await this.handleFailure(error, this.holdFailureCount);
+      // The status is left to the sync that follows: a proxy may close only the long polls.
+      this.longPollFailureCount += 1;
+      await this.handleFailure(error, this.longPollFailureCount);
     }
   }
 
@@ -151,7 +151,7 @@ export class SyncLoop {
     const page = await callWithTimeout(
       clock,
       (callSignal) => client.pull(token, request, callSignal),
-      { signal, holdMs: waitSeconds * 1000 },
+      { signal, waitMs: waitSeconds * 1000 },
     );
     await replica.applyPage(page, sentAt);
     return page;

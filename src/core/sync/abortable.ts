@@ -6,8 +6,8 @@ const CALL_TIMEOUT_MS = 10_000;
 
 interface CallOptions {
   readonly signal?: AbortSignal;
-  /** How long the server may hold the call before the timeout starts. */
-  readonly holdMs?: number;
+  /** The wait time of a long poll, which is added to the timeout. */
+  readonly waitMs?: number;
 }
 
 function subscribeToAbort(signal: AbortSignal, listener: () => void): Unsubscribe {
@@ -34,7 +34,7 @@ export async function waitForAbort(
 export function callWithTimeout<Result>(
   clock: Clock,
   call: (signal: AbortSignal) => Promise<Result>,
-  { signal, holdMs = 0 }: CallOptions = {},
+  { signal, waitMs = 0 }: CallOptions = {},
 ): Promise<Result> {
   const controller = new AbortController();
   const cleanups: (() => void)[] = [];
@@ -48,7 +48,7 @@ export function callWithTimeout<Result>(
     cleanups.push(
       clock.setTimeout(
         () => abortCall('The server did not answer in time'),
-        holdMs + CALL_TIMEOUT_MS,
+        waitMs + CALL_TIMEOUT_MS,
       ),
     );
     call(controller.signal).then(resolve, reject);

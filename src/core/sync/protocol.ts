@@ -63,6 +63,6 @@ export type PushResponse = z.output<typeof pushResponseSchema>;
 export interface PullRequest {
   /** Null pulls from the start. */
   readonly cursor: string | null;
-  /** How long the server holds the request while there is no change. */
+  /** Above 0, the pull is a long poll: the server waits up to this long for a change. */
   readonly waitSeconds: number;
 }

@@ -24,7 +24,7 @@ test('an app that never signed in makes no call', async () => {
   expect(device.network.calls).toEqual([]);
 });
 
-test('the first sign-in adopts the library', async () => {
+test('the first sign-in uploads the library', async () => {
   const simulation = new Simulation();
   const device = await simulation.addDevice();
   const group = await device.libraryEditor.createGroup(LOBBY_GROUP);
@@ -181,7 +181,7 @@ describe.each([
   { name: 'server', email: EMAIL, serverUrl: OTHER_SERVER_URL, backendName: 'otherBackend' },
 ])('signing in with another $name', ({ email, serverUrl, backendName }) => {
   /** The new account has the group "Theirs". The device also has a region and a tombstone. */
-  async function reachChoice() {
+  async function signInToOtherAccount() {
     const { simulation, first: device, group } = await createSyncedPair();
     const theirDevice = await simulation.addDevice();
     await theirDevice.libraryEditor.createGroup({ ...LOBBY_GROUP, name: 'Theirs' });
@@ -198,7 +198,7 @@ describe.each([
   }
 
   test('sends nothing before the choice', async () => {
-    const { simulation, device } = await reachChoice();
+    const { simulation, device } = await signInToOtherAccount();
     await device.libraryEditor.createGroup(LOBBY_GROUP);
     await simulation.clock.advanceBy(HOUR_MS);
 
@@ -207,7 +207,7 @@ describe.each([
   });
 
   test('copy uploads the visible rows under new ids', async () => {
-    const { simulation, device, oldRows } = await reachChoice();
+    const { simulation, device, oldRows } = await signInToOtherAccount();
     await device.account.transferLibrary('copy');
     await simulation.waitForSync();
 
@@ -219,7 +219,7 @@ describe.each([
   });
 
   test('replace shows the new account, and uploads nothing', async () => {
-    const { simulation, device } = await reachChoice();
+    const { simulation, device } = await signInToOtherAccount();
     await device.account.transferLibrary('replace');
     await simulation.waitForSync();
 
@@ -228,7 +228,7 @@ describe.each([
   });
 
   test('cancel keeps the library and its owner', async () => {
-    const { device, oldRows } = await reachChoice();
+    const { device, oldRows } = await signInToOtherAccount();
     await device.account.signOut();
 
     expect(device.listRows()).toEqual(oldRows);
@@ -236,13 +236,13 @@ describe.each([
   });
 
   test('a restart before the choice starts signed out', async () => {
-    const { simulation, device } = await reachChoice();
+    const { simulation, device } = await signInToOtherAccount();
 
     expect((await simulation.restartDevice(device)).account.state.phase).toBe('signed-out');
   });
 
   test('after a kill between the copy and the token write, the next sign-in uploads one copy', async () => {
-    const { simulation, device } = await reachChoice();
+    const { simulation, device } = await signInToOtherAccount();
     await device.ownership.transferLibrary(device.account.state.session, 'copy');
     const restarted = await simulation.restartDevice(device);
     await simulation.signIn(restarted, { email, serverUrl });
@@ -252,7 +252,7 @@ describe.each([
   });
 
   test('never sends the earlier token', async () => {
-    const { simulation, device, oldToken } = await reachChoice();
+    const { simulation, device, oldToken } = await signInToOtherAccount();
     await device.account.transferLibrary('copy');
     await simulation.waitForSync();
 

@@ -19,7 +19,7 @@ test('a burst of edits causes one pull and then one push, 1 s after the last', a
   expect(first.network.listCalls('push')).toHaveLength(1);
 });
 
-test('an idle device in the foreground makes one held pull every 25 s', async () => {
+test('an idle device in the foreground makes one long poll every 25 s', async () => {
   const { simulation, first } = await createSyncedPair();
   await simulation.clock.advanceBy(250_000);
 
@@ -35,7 +35,7 @@ test('entering the background pushes the last edit at once', async () => {
   expect(second.library.getBeacon(door.id).label).toBe('Gate');
 });
 
-test('a device holds no pull in the background, and syncs on its return', async () => {
+test('a device makes no long poll in the background, and syncs on its return', async () => {
   const { simulation, first, second, door } = await createSyncedPair();
   second.lifecycle.setForeground(false);
   await first.libraryEditor.updateBeacon(door.id, { label: 'Gate' });
@@ -59,7 +59,7 @@ test('a call times out after 10 s', async () => {
   expect(first.getStatus().title).toBe('Offline – will sync');
 });
 
-test('a held pull times out 10 s after its hold', async () => {
+test('a long poll times out 10 s after its wait time', async () => {
   const { simulation, first } = await createSyncedPair();
   first.network.responseDelayMs = HOUR_MS;
   await simulation.clock.advanceBy(25_000);
@@ -117,7 +117,7 @@ test.each(['unavailable', 'rate-limited', 'invalid-request', 'tls-required'] as 
   },
 );
 
-test('behind a proxy that cuts held pulls, a device polls and does not claim to be offline', async () => {
+test('behind a proxy that cuts long polls, a device polls and does not claim to be offline', async () => {
   const { simulation, first, second, door } = await createSyncedPair();
   second.network.getCallError = ({ parameters }) =>
     parameters[1].waitSeconds > 0 ? createNetworkError() : null;

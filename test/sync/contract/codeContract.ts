@@ -47,7 +47,7 @@ export function defineCodeContract(target: ContractTarget) {
     expect(await verifyCode(answer)).toBe(expected);
   });
 
-  test('a new code voids the old one', async () => {
+  test('a new code invalidates the old one', async () => {
     const oldAnswer = await getAnswer();
     target.clock.skewMs += MINUTE_MS;
     const newAnswer = await getAnswer();

@@ -7,7 +7,7 @@ import {
   createGroupRow,
   pullAllRows,
   pushAllRows,
-  startHeldPull,
+  startLongPoll,
 } from '../support/rows';
 import type { ContractTarget } from './ContractTarget';
 
@@ -98,22 +98,22 @@ export function definePullContract(target: ContractTarget) {
     expect(serverTime).toBeLessThanOrEqual(target.clock.getEpochMs());
   });
 
-  test('a held pull returns a later push', async () => {
-    const { page } = await startHeldPull(target.client, token);
+  test('a long poll returns a later push', async () => {
+    const { page } = await startLongPoll(target.client, token);
     const row = createGroupRow();
     await pushRows([row]);
 
     expect((await page).rows).toEqual([row]);
   });
 
-  test('a held pull ends with an empty page', async () => {
+  test('a long poll ends with an empty page', async () => {
     const { cursor } = await pullPage();
 
     expect(await pullPage(cursor, 0.1)).toMatchObject({ rows: [], cursor, hasMore: false });
   });
 
-  test('a held pull is refused once its session is revoked', async () => {
-    const { page } = await startHeldPull(target.client, token);
+  test('a long poll is refused once its session is revoked', async () => {
+    const { page } = await startLongPoll(target.client, token);
     await target.client.signOut(token);
 
     await expect(page).rejects.toMatchObject({ code: 'unauthorized' });

@@ -8,7 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '../../../src/platform/systemClock';
 import { createDeployment, spawnServerCommand } from '../support/deployment';
 import { signIn } from '../support/Inbox';
-import { pullAllRows, startHeldPull } from '../support/rows';
+import { pullAllRows, startLongPoll } from '../support/rows';
 import { STORED_SAMPLE } from './storedSample';
 
 const SAMPLE_PATH = join(__dirname, '../../fixtures/stored/server-v1.sql');
@@ -81,11 +81,11 @@ test('six instances that start at once on an empty database migrate it once', as
   expect(migrations).toEqual([{ name: '0001-initial-schema' }]);
 });
 
-test('SIGTERM answers the held pulls, and the server exits with 0', async () => {
+test('SIGTERM answers the long polls, and the server exits with 0', async () => {
   const deployment = await createTestDeployment();
   const server = await deployment.spawnServer();
   const { token } = await signIn(server.client, deployment.inbox);
-  const { page } = await startHeldPull(server.client, token);
+  const { page } = await startLongPoll(server.client, token);
 
   expect(await server.close('SIGTERM')).toBe(0);
   expect((await page).rows).toEqual([]);

@@ -9,7 +9,7 @@ import {
   createRegionRow,
   FIRST_PULL,
   pullAllRows,
-  startHeldPull,
+  startLongPoll,
 } from '../support/rows';
 
 const POLL_OPTIONS = { timeout: 30_000 };
@@ -98,7 +98,7 @@ test('a push whose database connection is cut stores nothing, and its retry succ
   expect((await pullAllRows(client, token)).rows).toEqual(stalledPush.rows);
 });
 
-test('the health check fails during a database outage, and held pulls work after it', async () => {
+test('the health check fails during a database outage, and long polls work after it', async () => {
   const { url, client, token } = await startSignedInServer();
   const getHealthStatus = async () => (await fetch(`${url}/healthz`)).status;
   await deployment.database.setConnectionsAllowed(false);
@@ -108,7 +108,7 @@ test('the health check fails during a database outage, and held pulls work after
   expect(statusDuringOutage).toBe(503);
   await expect.poll(getHealthStatus, POLL_OPTIONS).toBe(200);
 
-  const { page } = await startHeldPull(client, token);
+  const { page } = await startLongPoll(client, token);
   await client.push(token, [createGroupRow()]);
 
   expect((await page).rows).toHaveLength(1);
@@ -130,19 +130,19 @@ test('account deletion during a push leaves no rows', async () => {
   expect(content).not.toContain(session.email);
 });
 
-test('a push to one instance wakes a pull that another instance holds', async () => {
+test('a push to one instance completes a long poll on another instance', async () => {
   const { client, token } = await startSignedInServer();
   const otherInstance = await startSignedInServer();
-  const { page } = await startHeldPull(otherInstance.client, token);
+  const { page } = await startLongPoll(otherInstance.client, token);
   const row = createGroupRow();
   await client.push(token, [row]);
 
   expect((await page).rows).toEqual([row]);
 });
 
-test('more held pulls than pooled connections do not delay a push', async () => {
+test('more long polls than pooled connections do not delay a push', async () => {
   const { client, token } = await startSignedInServer();
-  const pulls = await Promise.all(Array.from({ length: 50 }, () => startHeldPull(client, token)));
+  const pulls = await Promise.all(Array.from({ length: 50 }, () => startLongPoll(client, token)));
   await client.push(token, [createGroupRow()]);
 
   for (const { page } of pulls) expect((await page).rows).toHaveLength(1);

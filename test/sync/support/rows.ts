@@ -53,12 +53,12 @@ export async function pullAllRows(client: SyncClient, token: string, cursor: str
 }
 
 /**
- * Starts a pull of an empty account, and resolves once the server is holding it. The hold is as
- * long as the test timeout, so a test that awaits `page` fails unless something ends it.
+ * Starts a long poll of an empty account, and resolves once the server is waiting. `waitSeconds`
+ * equals the test timeout, so a test that awaits `page` fails unless something ends the poll.
  */
-export async function startHeldPull(client: SyncClient, token: string) {
+export async function startLongPoll(client: SyncClient, token: string) {
   const page = client.pull(token, { cursor: null, waitSeconds: 60 });
-  const isHeld = client.pull(token, FIRST_PULL).then(() => sleep(100, true));
-  assert.equal(await Promise.race([page, isHeld]), true, 'The server did not hold the pull');
+  const isPending = client.pull(token, FIRST_PULL).then(() => sleep(100, true));
+  assert.equal(await Promise.race([page, isPending]), true, 'The long poll returned immediately');
   return { page };
 }
