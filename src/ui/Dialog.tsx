@@ -113,7 +113,7 @@ export function Dialog<Item>(props: Props<Item>): ReactNode {
               style={[styles.dialog, { maxWidth }, isVirtualized(props) && styles.tall]}
             >
               <ScrollListenerContext value={null}>
-                <DialogContent {...props} />{' '}
+                <DialogContent {...props} />
               </ScrollListenerContext>
               <Row wrap justify="flex-end" style={styles.actions}>
                 {actions}
