@@ -1,101 +1,15 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useId, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { ARROW_KEY_PROPS } from './host/keyHandlers';
 import { Icon } from './Icon';
-import { RowText, useRowStyles } from './ListRow';
-import { Panel } from './Panel';
-import { Touchable } from './Touchable';
-
-interface CheckboxProps {
-  readonly label: string;
-  /** A longer name, which must start with `label`. */
-  readonly accessibilityLabel?: string;
-  readonly description?: string;
-  readonly value: boolean;
-  readonly onValueChange: (value: boolean) => void;
-  readonly disabled?: boolean;
-  /** Static content at the end of the row. */
-  readonly trailing?: ReactNode;
-  readonly children?: ReactNode;
-}
+import { ToggleRow, type ToggleRowProps } from './ToggleRow';
 
 /** A panel row that is a checkbox as a whole. */
-export function Checkbox({
-  label,
-  accessibilityLabel = label,
-  description,
-  value,
-  onValueChange,
-  disabled,
-  trailing,
-  children,
-}: CheckboxProps): ReactNode {
-  const rowStyles = useRowStyles();
-  const descriptionId = useId();
-  return (
-    <Touchable
-      role="checkbox"
-      accessibilityLabel={accessibilityLabel}
-      accessibilityHint={description}
-      aria-describedby={description && descriptionId}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      style={[rowStyles.row, disabled && { opacity: 0.5 }]}
-    >
-      <Icon icon={value ? SquareCheck : Square} size={22} color={value ? 'accent' : 'outline'} />
-      <RowText title={label} subtitle={description} subtitleId={descriptionId}>
-        {children}
-      </RowText>
-      {trailing}
-    </Touchable>
+export function Checkbox(props: ToggleRowProps): ReactNode {
+  const { value } = props;
+  const icon = (
+    <Icon icon={value ? SquareCheck : Square} size={22} color={value ? 'accent' : 'outline'} />
   );
-}
-
-export interface ChoiceProps<Value extends string> {
-  /** The accessible name of the group. */
-  readonly label: string;
-  readonly options: readonly { value: Value; label: string; description?: string }[];
-  readonly value: Value | null;
-  readonly onValueChange: (value: Value) => void;
-}
-
-/** One of several options, as rows in a panel. */
-export function RadioGroup<Value extends string>({
-  label,
-  options,
-  value,
-  onValueChange,
-}: ChoiceProps<Value>): ReactNode {
-  const rowStyles = useRowStyles();
-  return (
-    <View role="radiogroup" aria-label={label} {...ARROW_KEY_PROPS}>
-      <Panel>
-        {options.map((option) => {
-          const isChecked = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              accessibilityLabel={[option.label, option.description].filter(Boolean).join(', ')}
-              aria-checked={isChecked}
-              onPress={() => onValueChange(option.value)}
-              style={rowStyles.row}
-            >
-              <Icon
-                icon={isChecked ? CircleCheck : Circle}
-                color={isChecked ? 'accent' : 'outline'}
-              />
-              <RowText title={option.label} subtitle={option.description} />
-            </Touchable>
-          );
-        })}
-      </Panel>
-    </View>
-  );
+  return <ToggleRow {...props} role="checkbox" leading={icon} />;
 }

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import type { ChoiceProps } from './Checkbox';
 import { Row } from './Flex';
 import { ARROW_KEY_PROPS } from './host/keyHandlers';
 import { useFontScale } from './host/typography';
 import { Icon } from './Icon';
+import type { ChoiceProps } from './RadioGroup';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme/metrics';
 import { createStyles } from './theme/useColors';

@@ -1,26 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompact } from './layout';
-import { RowText, useRowStyles } from './ListRow';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme/metrics';
 import { createStyles, useColors } from './theme/useColors';
+import { ToggleRow, type ToggleRowProps } from './ToggleRow';
 import { Touchable } from './Touchable';
 
-interface BaseProps {
-  readonly label: string;
-  readonly value: boolean;
-  readonly onValueChange: (value: boolean) => void;
-  readonly disabled?: boolean;
-}
-
-function SwitchTrack({ value, disabled }: Pick<BaseProps, 'value' | 'disabled'>): ReactNode {
+function SwitchTrack({ value }: { readonly value: boolean }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+    <View aria-hidden style={[styles.track, value && styles.trackOn]}>
       <View style={[styles.thumb, value && styles.thumbOn]}>
         {value && <Check size={14} strokeWidth={3} color={colors.accent} />}
       </View>
@@ -28,13 +21,16 @@ function SwitchTrack({ value, disabled }: Pick<BaseProps, 'value' | 'disabled'>)
   );
 }
 
-interface SwitchProps extends BaseProps {
+interface SwitchProps {
+  readonly label: string;
+  readonly value: boolean;
+  readonly onValueChange: (value: boolean) => void;
   /** Visible text below the track. `label`, the accessible name, must start with it. */
   readonly caption?: string;
 }
 
 /** A switch on its own, as the `control` of a list row. */
-export function Switch({ label, caption, value, onValueChange, disabled }: SwitchProps): ReactNode {
+export function Switch({ label, caption, value, onValueChange }: SwitchProps): ReactNode {
   const isCompact = useIsCompact();
   const styles = useStyles();
   return (
@@ -42,12 +38,11 @@ export function Switch({ label, caption, value, onValueChange, disabled }: Switc
       role="switch"
       accessibilityLabel={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onValueChange(!value)}
       feedback="fade"
       style={styles.target}
     >
-      <SwitchTrack value={value} disabled={disabled} />
+      <SwitchTrack value={value} />
       {caption !== undefined && !isCompact && (
         <Text variant="tab" color="textSecondary">
           {caption}
@@ -57,38 +52,9 @@ export function Switch({ label, caption, value, onValueChange, disabled }: Switc
   );
 }
 
-interface SwitchRowProps extends BaseProps {
-  readonly description?: string;
-  /** A longer name, which must start with `label`. */
-  readonly accessibilityLabel?: string;
-}
-
 /** A panel row that is a switch as a whole. */
-export function SwitchRow({
-  label,
-  accessibilityLabel = label,
-  description,
-  value,
-  onValueChange,
-  disabled,
-}: SwitchRowProps): ReactNode {
-  const rowStyles = useRowStyles();
-  const descriptionId = useId();
-  return (
-    <Touchable
-      role="switch"
-      accessibilityLabel={accessibilityLabel}
-      accessibilityHint={description}
-      aria-describedby={description && descriptionId}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      style={rowStyles.row}
-    >
-      <RowText title={label} subtitle={description} subtitleId={descriptionId} />
-      <SwitchTrack value={value} disabled={disabled} />
-    </Touchable>
-  );
+export function SwitchRow(props: Omit<ToggleRowProps, 'trailing'>): ReactNode {
+  return <ToggleRow {...props} role="switch" trailing={<SwitchTrack value={props.value} />} />;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -118,5 +84,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   thumbOn: { backgroundColor: colors.onAccent },
-  disabled: { opacity: 0.4 },
 }));

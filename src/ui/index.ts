@@ -1,7 +1,7 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
-export { Checkbox, RadioGroup } from './Checkbox';
+export { Checkbox } from './Checkbox';
 export { ConfirmProvider, useConfirm } from './ConfirmProvider';
 export { Dialog } from './Dialog';
 export { Display } from './Display';
@@ -18,6 +18,7 @@ export { ListRow } from './ListRow';
 export { LiveIndicator } from './LiveIndicator';
 export { navigateBack } from './navigateBack';
 export { Panel, PanelRow, Section, SectionLabel } from './Panel';
+export { RadioGroup } from './RadioGroup';
 export { DetailPlaceholder, Screen } from './Screen';
 export { ScrollArea } from './ScrollArea';
 export { SegmentedControl } from './SegmentedControl';
