@@ -21,9 +21,10 @@ import {
   useUnsavedChangesGuard,
 } from '../../ui';
 import { CopyLinkButton } from '../links/CopyLinkButton';
+import { KEEP_USER_EDITS } from '../shell/formOptions';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { beaconFormSchema, suggestNewBeacon, toFormValues } from './beaconForm';
+import { beaconFormSchema, suggestNewBeacon, createFormValues } from './beaconForm';
 import { BroadcastPanel } from './BroadcastPanel';
 import { IdentifierField } from './IdentifierField';
 import { MeasuredPowerField } from './MeasuredPowerField';
@@ -39,13 +40,12 @@ export const BeaconEditor = observer(function BeaconEditor({ group, beacon }: Pr
   const runCommand = useCommand();
   const confirm = useConfirm();
   const [suggestedBeacon] = useState(() => suggestNewBeacon(library.getBeacons(group.id)));
-  const savedValues = toFormValues(beacon ?? suggestedBeacon);
+  const savedValues = createFormValues(beacon ?? suggestedBeacon);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(beaconFormSchema),
     mode: 'onChange',
-    // A field that the user has not touched follows edits that arrive by sync.
     values: savedValues,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resetOptions: KEEP_USER_EDITS,
   });
   const values = { ...savedValues, ...useWatch({ control }) };
   const hasUnsavedChanges = !compareShallow(values, savedValues);

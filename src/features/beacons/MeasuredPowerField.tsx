@@ -10,7 +10,7 @@ import { POWER_UPDATE_INTERVAL_MS } from '../../core/broadcast/Broadcaster';
 import { formatDbm } from '../../core/common/text';
 import type { BeaconConfig, BeaconInput } from '../../core/library/model';
 import { Panel, Slider, TextField } from '../../ui';
-import { AppearAtField } from '../scenarios/AppearAtField';
+import { AppearAtButton } from '../scenarios/AppearAtButton';
 import { createThrottledWriter } from '../shell/createThrottledWriter';
 import { useServices } from '../shell/useServices';
 import { beaconFormSchema, type BeaconFormValues } from './beaconForm';
@@ -81,7 +81,7 @@ export function MeasuredPowerField({ control, beacon, isOnAir, onSubmit }: Props
         onBlur={onBlur}
         onSubmit={onSubmit}
       />
-      <AppearAtField onApply={(value) => changePowerText(`${value}`)} />
+      <AppearAtButton onApply={(value) => changePowerText(`${value}`)} />
     </Panel>
   );
 }

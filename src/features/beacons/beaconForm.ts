@@ -21,7 +21,7 @@ export const beaconFormSchema = z.object({
 
 export type BeaconFormValues = z.input<typeof beaconFormSchema>;
 
-export function toFormValues({
+export function createFormValues({
   label,
   major,
   minor,

@@ -16,6 +16,7 @@ import {
   Screen,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { AS_USER_EDIT, KEEP_USER_EDITS } from '../shell/formOptions';
 import { MissingItemScreen } from '../shell/MissingItemScreen';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
@@ -26,9 +27,8 @@ function GroupForm({ group }: { readonly group: BeaconGroup | undefined }): Reac
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(groupInputSchema),
     mode: 'all',
-    // A field that the user has not touched follows edits that arrive by sync.
     values: { name: group?.name ?? '', proximityUuid: group?.proximityUuid ?? '' },
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resetOptions: KEEP_USER_EDITS,
   });
   const { isDirty, isSubmitting, isValid } = formState;
   const allowLeave = useUnsavedChangesGuard(isDirty);
@@ -52,7 +52,7 @@ function GroupForm({ group }: { readonly group: BeaconGroup | undefined }): Reac
 
   function generateUuid(): void {
     const uuid = random.createUuid().toUpperCase();
-    setValue('proximityUuid', uuid, { shouldDirty: true, shouldValidate: true });
+    setValue('proximityUuid', uuid, AS_USER_EDIT);
   }
 
   return (

@@ -17,6 +17,7 @@ import {
   useConfirm,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { KEEP_USER_EDITS } from '../shell/formOptions';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { RegionFilterFields } from './RegionFilterFields';
@@ -42,9 +43,8 @@ export function RegionEditor({ region }: Props): ReactNode {
   const form = useForm({
     resolver: zodResolver(regionFormSchema),
     mode: 'onChange',
-    // Untouched fields follow edits made meanwhile, in the list or by a sync.
     values: savedValues,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resetOptions: KEEP_USER_EDITS,
   });
   const { control, trigger } = form;
   const { isSubmitting } = form.formState;

@@ -9,11 +9,10 @@ import { formatPair, getUuidPrefix } from '../../core/beacon/identity';
 import type { RegionInput } from '../../core/library/model';
 import { Column, ErrorText, FieldPair, FormTextField, Text } from '../../ui';
 import { IdentifierField } from '../beacons/IdentifierField';
+import { AS_USER_EDIT } from '../shell/formOptions';
 import { useServices } from '../shell/useServices';
 import { PickerButton } from './PickerButton';
 import type { RegionFormValues } from './regionForm';
-
-const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 interface Props {
   readonly form: UseFormReturn<RegionFormValues, unknown, RegionInput>;
@@ -57,7 +56,7 @@ export const RegionFilterFields = observer(function RegionFilterFields({
             title: group.name,
             subtitle: `${getUuidPrefix(group.proximityUuid)}…`,
           })}
-          onSelect={(group) => setValue('proximityUuid', group.proximityUuid, USER_EDIT)}
+          onSelect={(group) => setValue('proximityUuid', group.proximityUuid, AS_USER_EDIT)}
         />
       </Column>
       <Column gap="md">
@@ -77,8 +76,8 @@ export const RegionFilterFields = observer(function RegionFilterFields({
           items={groups.flatMap((group) => library.getBeacons(group.id))}
           describeItem={(beacon) => ({ title: beacon.label, subtitle: formatPair(beacon) })}
           onSelect={(beacon) => {
-            setValue('major', String(beacon.major), USER_EDIT);
-            setValue('minor', String(beacon.minor), USER_EDIT);
+            setValue('major', String(beacon.major), AS_USER_EDIT);
+            setValue('minor', String(beacon.minor), AS_USER_EDIT);
           }}
         />
       </Column>

@@ -19,10 +19,10 @@ import {
   SegmentedControl,
 } from '../../ui';
 import { IdentifierField } from '../beacons/IdentifierField';
-import { AppearAtField } from './AppearAtField';
+import { AS_USER_EDIT } from '../shell/formOptions';
+import { AppearAtButton } from './AppearAtButton';
 import { SavedBeaconDialog } from './SavedBeaconDialog';
 
-const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
 const POWER_OPTIONS = [
   { value: 'steady', label: 'Steady' },
   { value: 'ramp', label: 'Ramp' },
@@ -78,7 +78,7 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
             kind="signed"
             suffix="dBm"
           />
-          <AppearAtField
+          <AppearAtButton
             onApply={(power) => setValue('measuredPower', String(power), AS_USER_EDIT)}
           />
           {powerMode === 'ramp' && (
@@ -91,7 +91,7 @@ export function StepBeaconFields({ form: { control, setValue }, onSubmit }: Prop
                 suffix="dBm"
                 hint="The power moves evenly to this value over the step."
               />
-              <AppearAtField
+              <AppearAtButton
                 accessibilityLabel="Appear at… for the end of the ramp"
                 onApply={(power) => setValue('rampTo', String(power), AS_USER_EDIT)}
               />

@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Opens a dialog that computes a measured power from a distance. */
-export function AppearAtField({ onApply, accessibilityLabel }: Props): ReactNode {
+export function AppearAtButton({ onApply, accessibilityLabel }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Row>
