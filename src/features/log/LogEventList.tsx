@@ -5,7 +5,7 @@ import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import type { LogEvent } from '../../core/log/LogEvent';
 import { Button, SPACE, Toolbar, VirtualList } from '../../ui';
-import { formatDate } from './formatTime';
+import { formatDate } from '../shell/formatTime';
 import { LogEventRow } from './LogEventRow';
 
 /** Within this many points of its end, the list follows new events. */

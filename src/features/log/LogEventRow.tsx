@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { getUuidPrefix } from '../../core/beacon/identity';
 import type { LogEvent } from '../../core/log/LogEvent';
 import { Badge, createStyles, Icon, Row, SPACE, Text, useIsCompact } from '../../ui';
+import { formatDate, formatEventTime } from '../shell/formatTime';
 import { EVENT_TYPE_STYLES, formatEventType } from './eventTypes';
-import { formatDate, formatEventTime } from './formatTime';
 
 interface Props {
   readonly event: LogEvent;

@@ -23,9 +23,9 @@ import {
   useConfirm,
   useIsCompact,
 } from '../../ui';
+import { formatDateTime } from '../shell/formatTime';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
-import { formatDateTime } from './formatTime';
 import { LogEventList } from './LogEventList';
 import { serializeLogCsv } from './serializeLogCsv';
 import { SessionPickerButton } from './SessionPickerButton';

@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { MAX_SESSION_COUNT } from '../../core/log/EventLog';
 import type { LogSession } from '../../core/log/LogEvent';
 import { Button, Dialog, RadioGroup, Text } from '../../ui';
+import { formatDateTime } from '../shell/formatTime';
 import { useServices } from '../shell/useServices';
-import { formatDateTime } from './formatTime';
 
 interface Props {
   readonly session: LogSession;

@@ -32,13 +32,13 @@ export function useSessionEvents(sessionId: string): readonly LogEvent[] | null 
           { delay: REFRESH_INTERVAL_MS },
         );
       }
-      let isCancelled = false;
+      let isCanceled = false;
       runCommand(async () => {
         const events = await log.readEvents(sessionId);
-        if (!isCancelled) setSnapshot({ sessionId, events });
+        if (!isCanceled) setSnapshot({ sessionId, events });
       });
       return () => {
-        isCancelled = true;
+        isCanceled = true;
       };
     }, [log, runCommand, sessionId]),
   );

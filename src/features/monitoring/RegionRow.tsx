@@ -21,7 +21,7 @@ import {
   Text,
   useIsCompact,
 } from '../../ui';
-import { formatDateTime } from '../log/formatTime';
+import { formatDateTime } from '../shell/formatTime';
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { useMonitoring } from './useMonitoring';

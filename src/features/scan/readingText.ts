@@ -1,6 +1,6 @@
 import { hasSignal } from '../../core/beacon/distance';
 import { formatDbm } from '../../core/common/text';
-import { formatTimeOfDay } from '../log/formatTime';
+import { formatTimeOfDay } from '../shell/formatTime';
 
 export const NO_VALUE = '—';
 

@@ -18,9 +18,9 @@ import {
   useUnsavedChangesGuard,
 } from '../../ui';
 import { MissingItemScreen } from '../shell/MissingItemScreen';
+import { useExclusiveCommand } from '../shell/useExclusiveCommand';
 import { useServices } from '../shell/useServices';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
-import { useExclusiveCommand } from './useExclusiveCommand';
 
 function DetailsForm({ scenario }: { readonly scenario?: StoredScenario }): ReactNode {
   const { scenarioStore } = useServices();

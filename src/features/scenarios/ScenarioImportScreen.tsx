@@ -5,11 +5,11 @@ import { describeStep } from '../../core/scenario/describe';
 import type { Scenario } from '../../core/scenario/model';
 import { parseScenarioFile } from '../../core/scenario/scenarioFile';
 import { Button, ListRow, Screen, SectionLabel, Text, VirtualList } from '../../ui';
+import { useExclusiveCommand } from '../shell/useExclusiveCommand';
 import { useServices } from '../shell/useServices';
 import { DocumentImportScreen, type PreviewControls } from '../transfer/DocumentImportScreen';
 import { PlayerDisplay } from './PlayerDisplay';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
-import { useExclusiveCommand } from './useExclusiveCommand';
 
 interface PreviewProps extends PreviewControls {
   readonly scenario: Scenario;

@@ -8,9 +8,9 @@ import {
   type ScenarioTemplate,
 } from '../../core/scenario/templates';
 import { ListRow, Panel } from '../../ui';
+import { useExclusiveCommand } from '../shell/useExclusiveCommand';
 import { useServices } from '../shell/useServices';
 import { getScenarioHref } from './routes';
-import { useExclusiveCommand } from './useExclusiveCommand';
 
 interface Props {
   readonly groupId: string;

@@ -20,10 +20,10 @@ import {
   useUnsavedChangesGuard,
 } from '../../ui';
 import { MissingItemScreen } from '../shell/MissingItemScreen';
+import { useExclusiveCommand } from '../shell/useExclusiveCommand';
 import { useServices } from '../shell/useServices';
 import { getScenarioHref, SCENARIOS_HREF } from './routes';
 import { StepBeaconFields } from './StepBeaconFields';
-import { useExclusiveCommand } from './useExclusiveCommand';
 
 const DEFAULT_SECONDS = 30;
 const KIND_OPTIONS = [

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { getSyncStatus } from '../../core/sync/getSyncStatus';
 import type { SyncLoop } from '../../core/sync/SyncLoop';
 import { Button, Column, Icon, Row, SPACE, Text, useAnnouncement, useFontScale } from '../../ui';
-import { formatDate, formatDateTime, formatTimeOfDay } from '../log/formatTime';
+import { formatDate, formatDateTime, formatTimeOfDay } from '../shell/formatTime';
 import { useServices } from '../shell/useServices';
 
 const APPEARANCES = {

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useCommand } from '../shell/useCommand';
+import { useCommand } from './useCommand';
 
 /** Like `useCommand`, but drops a command while one is running, so a double tap creates one item. */
 export function useExclusiveCommand(): (command: () => Promise<unknown>) => void {
