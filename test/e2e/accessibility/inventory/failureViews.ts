@@ -1,5 +1,10 @@
+import { expect } from '@playwright/test';
+
+import { RADIO_PATH } from '../../../../dev/protocol';
 import type { DeviceSettings } from '../../../../dev/system/deviceSettings';
-import { openPath, type Action, type Session, type View } from './View';
+import { getButton } from '../../beaconFlows';
+import { LONG_NAME } from './sampleGroups';
+import { openPath, pressControl, type Action, type Session, type View } from './View';
 
 const RENDER_ERROR = 'Injected render error';
 
@@ -36,12 +41,49 @@ function reloadWithLockRequest(source: string): Action {
   };
 }
 
+async function interruptBroadcastAndScan({ device }: Session) {
+  await expect
+    .poll(() => device.getState())
+    .toMatchObject({ advertisedBeacon: expect.anything(), isScanning: true });
+  device.setBluetooth(false);
+}
+
+function dismissLastBanner({ user, device }: Session) {
+  return user.activate(getButton(device, 'Dismiss').last());
+}
+
+async function relaunchWithoutRadio({ device }: Session) {
+  await device.page.routeWebSocket(
+    ({ pathname }) => pathname === RADIO_PATH,
+    (socket) => socket.close(),
+  );
+  await device.relaunch('/permission?activity=scan');
+}
+
 export const FAILURE_VIEWS: View[] = [
+  {
+    name: 'interruption banners',
+    route: '/settings',
+    actions: [
+      'Start broadcast',
+      ({ device }) => device.openLink('blebeacon://scan/start'),
+      'Start scan',
+      interruptBroadcastAndScan,
+    ],
+    text: 'Scan stopped',
+  },
+  {
+    name: 'interruption banners with Resume',
+    route: '/settings',
+    actions: [({ device }) => device.setBluetooth(true)],
+    text: 'Bluetooth is on again',
+  },
   {
     name: 'region list with a banner',
     route: '/monitoring',
     actions: [
-      'Cancel',
+      dismissLastBanner,
+      dismissLastBanner,
       updateSettings({ notificationPermission: 'denied' }),
       openPath('/monitoring'),
     ],
@@ -66,6 +108,12 @@ export const FAILURE_VIEWS: View[] = [
     updateSettings({ bluetoothPermission: 'denied' }),
   ),
   {
+    name: 'group with a pair that sync duplicated',
+    route: '/beacons/[groupId]',
+    actions: [pressControl('tab', 'Beacons'), pressControl('button', LONG_NAME)],
+    text: 'Some beacons share a major and minor',
+  },
+  {
     name: 'deleted group',
     route: '/beacons/[groupId]',
     actions: [openPath('/beacons/deleted')],
@@ -87,6 +135,7 @@ export const FAILURE_VIEWS: View[] = [
     ],
     text: 'This screen could not be shown',
   },
+  createPermissionView('Bluetooth is not available', relaunchWithoutRadio),
   {
     name: 'storage locked',
     actions: [

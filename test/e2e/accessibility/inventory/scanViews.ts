@@ -1,3 +1,4 @@
+import { CALIBRATION_DURATION_MS } from '../../../../src/core/scan/Calibration';
 import { PAYLOADS } from '../../../frames/payloads';
 import { SAMPLE_GROUPS } from './sampleGroups';
 import { pressControl, type Session, type View } from './View';
@@ -7,6 +8,18 @@ function addNearbyBeacons({ lab }: Session) {
     beacons.map((beacon) => ({ ...beacon, uuid: proximityUuid })),
   );
   lab.addFixedBeacons([...savedBeacons, PAYLOADS.withBatteryByte, PAYLOADS.eddystoneUrl]);
+}
+
+/** Waits for the 20 packets that a result needs, then advances the app's monotonic clock. */
+async function finishSampling({ device: { page } }: Session) {
+  await page
+    .getByText(/\b([2-9]\d|\d{3}) packets$/)
+    .filter({ visible: true })
+    .waitFor();
+  await page.evaluate((offsetMs) => {
+    const getTimeMs = performance.now.bind(performance);
+    performance.now = () => getTimeMs() + offsetMs;
+  }, CALIBRATION_DURATION_MS);
 }
 
 export const SCAN_VIEWS: View[] = [
@@ -51,6 +64,12 @@ export const SCAN_VIEWS: View[] = [
     route: '/scan/calibrate',
     actions: ['Calibrate', 'Start sampling'],
     text: / s left$/,
+  },
+  {
+    name: 'calibration result',
+    route: '/scan/calibrate',
+    actions: [finishSampling],
+    text: 'Copy value',
   },
   {
     name: 'scan help',

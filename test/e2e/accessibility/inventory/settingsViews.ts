@@ -1,3 +1,5 @@
+import type { PushResult } from '../../../../src/core/sync/protocol';
+import type { SyncRow } from '../../../../src/core/sync/syncRow';
 import { LONG_GROUP } from './sampleGroups';
 import { fillField, runAction, type Action, type Session, type View } from './View';
 
@@ -13,14 +15,20 @@ function enterCode(email: string): Action {
   };
 }
 
-function rejectPushedRows({ device }: Session) {
+/** Rejects every row, but supersedes one beacon with the minor of another in its group. */
+function createPushResult(row: SyncRow): PushResult {
+  const { id, updatedAt } = row;
+  const [firstBeacon, secondBeacon] = LONG_GROUP.beacons;
+  if (row.table !== 'beacon_configs' || row.label !== secondBeacon.label) {
+    return { id, status: 'rejected', reason: 'The account is full' };
+  }
+  const duplicateRow = { ...row, minor: firstBeacon.minor, updatedAt: updatedAt + 1 };
+  return { id, status: 'superseded', row: duplicateRow };
+}
+
+function interceptPushes({ device }: Session) {
   return device.page.route('**/v1/sync/push', (route) => {
-    const { rows } = route.request().postDataJSON();
-    const results = rows.map(({ id }) => ({
-      id,
-      status: 'rejected',
-      reason: 'The account is full',
-    }));
+    const results = route.request().postDataJSON().rows.map(createPushResult);
     return route.fulfill({ json: { results, serverTime: Date.now() } });
   });
 }
@@ -43,7 +51,7 @@ export const SETTINGS_VIEWS: View[] = [
   {
     name: 'account',
     route: ACCOUNT_ROUTE,
-    actions: [rejectPushedRows, 'Sign in'],
+    actions: [interceptPushes, 'Sign in'],
     text: 'See what the server refused',
   },
   {
