@@ -17,7 +17,7 @@ const RSSI_AT_ONE_METER = DEFAULT_MEASURED_POWER;
 const MIN_DISTANCE_M = 0.1;
 const SENSITIVITY_DBM = -100;
 
-/** Anything with an antenna. The air reads its position for every packet. */
+/** A transmitter or receiver. `Air` reads its position for every packet. */
 export interface Station {
   readonly position: Position;
 }

@@ -1,4 +1,4 @@
-// Modelled on public RSSI traces of a fixed beacon: three discrete levels, one per advertising
+// Modeled on public RSSI traces of a fixed beacon: three discrete levels, one per advertising
 // channel, with a standard deviation of 3 dB overall and 0.3 dB within a level, and 11% loss.
 const CHANNEL_OFFSETS_DB = [-4, 0.8, 3.2];
 const JITTER_DEVIATION_DB = 0.3;

@@ -1,4 +1,4 @@
-/** Metres from the top left corner of the floor. */
+/** Meters from the top left corner of the floor. */
 export interface Position {
   readonly x: number;
   readonly y: number;

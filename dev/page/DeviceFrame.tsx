@@ -14,7 +14,7 @@ export function getFrameWidth(kind: DeviceKind): number {
 }
 
 interface Props extends DeviceIdentity {
-  /** Shrinks the picture. The app keeps its width in points. */
+  /** A CSS scale factor. The app keeps its width in points. */
   readonly scale: number;
 }
 

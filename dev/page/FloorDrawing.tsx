@@ -5,7 +5,7 @@ import { useColors } from '../../src/ui';
 import { FLOOR_HEIGHT_M, FLOOR_WIDTH_M, type Position } from '../air/floor';
 import type { FloorStation } from './floorStations';
 
-/** About one pixel. The drawing's unit is the metre. */
+/** About one pixel. The drawing's unit is the meter. */
 const LINE_WIDTH_M = 0.016;
 
 function createGridPath(spacingM: number): string {

@@ -5,7 +5,7 @@ import { useLab } from '../client/LabProvider';
 import { LabWatch } from '../watch/LabWatch';
 import { LabWatchConnection } from '../watch/LabWatchChannel';
 
-// A connection has no end of life, so a device name keeps its connection for as long as the page.
+// A connection cannot be disposed, so each device name keeps one for the page's lifetime.
 const connectionsByName = new Map<string, LabWatchConnection>();
 
 function getConnection(lab: LabClient, name: string): LabWatchConnection {

@@ -106,7 +106,7 @@ const BUTTON_STYLE: CSSProperties = {
   touchAction: 'none',
 };
 
-// The z-index lifts each shape above the transparent margin of a neighbouring button.
+// The z-index lifts each shape above the transparent margin of an adjacent button.
 const useStyles = createStyles((colors) => ({
   device: {
     zIndex: 1,

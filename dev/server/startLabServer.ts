@@ -57,7 +57,7 @@ export async function startLabServer(options: LabServerOptions): Promise<LabServ
     prefix: SYNC_PATH,
     upstream: syncServer.url,
     destroyAgent: true,
-    // A cancelled long poll keeps its upstream connection until it expires, so the pool is unbounded.
+    // A canceled long poll keeps its upstream connection until it expires, so the pool is unbounded.
     undici: { connections: null },
   });
   await serveApp(server, appSource);

@@ -41,7 +41,7 @@ interface Props extends ViewProps {
   readonly graticule?: boolean;
 }
 
-/** The dark glass of a live instrument. Everything inside it takes the display palette. */
+/** A dark container for live values. Its descendants use the display palette. */
 export function Display({ graticule = true, style, children, ...viewProps }: Props): ReactNode {
   return (
     <PaletteContext value={PALETTES.display}>

@@ -153,7 +153,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     color: colors.text,
-    // With a line height, iOS draws an input's text off centre.
+    // With a line height, iOS draws an input's text off center.
     lineHeight: undefined,
     // The box draws the focus ring, so that it surrounds the suffix too.
     outlineStyle: 'solid',

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 export function useReducedMotion(): boolean {
-  // True until the system answers, so that nothing moves against the user's wish.
+  // True until the query resolves, so that no animation starts before the setting is known.
   const [isReduced, setIsReduced] = useState(true);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);

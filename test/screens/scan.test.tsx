@@ -61,7 +61,7 @@ test('a radio that needs a UUID opens the chooser, which refuses an invalid one'
   expect(screen.getByText(/^Not a valid UUID/)).toBeOnTheScreen();
 });
 
-test('Done keeps ticked groups and a UUID that was typed but not added', async () => {
+test('Done keeps checked groups and a UUID that was typed but not added', async () => {
   const { radio } = await renderRunningScan();
   await pressControl('button', /^Scan for: /);
   await pressControl('checkbox', /^Lobby test/);

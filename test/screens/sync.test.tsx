@@ -71,7 +71,7 @@ test('an unreachable server is reported, and the form keeps its text', async () 
   expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
 });
 
-test('cancelling the code step returns to the filled-in form', async () => {
+test('canceling the code step returns to the filled-in form', async () => {
   await renderSignInForm();
   await requestCode();
   await pressControl('button', 'Cancel');

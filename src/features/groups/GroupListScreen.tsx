@@ -32,7 +32,7 @@ export const GroupListScreen = observer(function GroupListScreen(): ReactNode {
   const isOpen = (href: string): boolean => isWide && pathname.startsWith(href);
 
   function openDetail(href: string): void {
-    // Beside the list, one detail replaces another instead of piling up on the stack.
+    // Beside the list, one detail replaces another instead of being pushed onto the stack.
     if (isOpen('/beacons/')) router.dismissTo(href);
     else router.navigate(href);
   }

@@ -8,7 +8,7 @@ import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 import { useStartScan } from './useStartScan';
 
-/** Follows the request, not the radio, so that a slow start can be cancelled. */
+/** Follows the request, not the radio, so that a slow start can be canceled. */
 export const ScanButton = observer(function ScanButton(): ReactNode {
   const { scanner } = useServices();
   const runCommand = useCommand();

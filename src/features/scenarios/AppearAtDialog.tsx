@@ -10,16 +10,16 @@ import { Button, Dialog, Display, FieldPair, FormTextField, Text, useAnnouncemen
 import { useCommand } from '../shell/useCommand';
 import { useServices } from '../shell/useServices';
 
-function formatMetres(distanceM: number): string {
+function formatMeters(distanceM: number): string {
   return `${distanceM.toLocaleString('en-US')} m`;
 }
 
 function formatRange({ minDistanceM, maxDistanceM }: AppearAtResult): string {
-  return `${formatMetres(minDistanceM)} to ${formatMetres(maxDistanceM)}`;
+  return `${formatMeters(minDistanceM)} to ${formatMeters(maxDistanceM)}`;
 }
 
 function ResultReadout({ result }: { readonly result: AppearAtResult }): ReactNode {
-  const outcome = `Appears at about ${formatMetres(result.distanceM)}`;
+  const outcome = `Appears at about ${formatMeters(result.distanceM)}`;
   useAnnouncement(outcome);
   return (
     <>

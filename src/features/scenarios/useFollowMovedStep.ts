@@ -22,7 +22,7 @@ export function useFollowMovedStep(
     const direction = index - previous.index;
     if (!list || stepKey !== previous.stepKey || index === -1 || Math.abs(direction) !== 1) return;
 
-    // The layout may predate the swap. Either way the neighbour is the shorter, collapsed row.
+    // The layout may predate the swap. Either way the neighbor is the shorter, collapsed row.
     const rowHeight = Math.min(
       ...[index, previous.index].map((rowIndex) => list.getLayout(rowIndex)?.height ?? 0),
     );

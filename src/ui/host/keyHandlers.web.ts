@@ -27,7 +27,7 @@ const ARROW_KEY_STEPS: Record<string, number> = {
   ArrowDown: 1,
 };
 
-/** For a radio group or a tab list: an arrow key focuses and selects the neighbouring option. */
+/** For a radio group or a tab list: an arrow key focuses and selects the adjacent option. */
 export const ARROW_KEY_PROPS: DOMAttributes<Element> = {
   onKeyDown(event) {
     const step = ARROW_KEY_STEPS[event.key];

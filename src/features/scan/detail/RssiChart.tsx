@@ -10,7 +10,7 @@ import { getAxisTicks, getChartPaths } from './chartGeometry';
 
 const COLORS = PALETTES.display;
 const PLOT_HEIGHT = 150;
-/** Half a label's line height, so that each label is centred on its grid line. */
+/** Half a label's line height, so that each label is centered on its grid line. */
 const VERTICAL_INSET = 9;
 const HORIZONTAL_INSET = 3;
 

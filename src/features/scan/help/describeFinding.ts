@@ -56,7 +56,7 @@ export function describeFinding(finding: Finding): FindingText {
       return {
         title: 'No Bluetooth packet has arrived',
         detail:
-          'Check that the beacon is on and within a few metres. A phone broadcasts only while this app is open on it.',
+          'Check that the beacon is on and within a few meters. A phone broadcasts only while this app is open on it.',
       };
     case 'known-uuids-only':
       return {

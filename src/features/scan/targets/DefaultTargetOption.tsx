@@ -20,7 +20,7 @@ interface Props {
   readonly onChoose: () => void;
 }
 
-/** The option that applies while no UUID is ticked. */
+/** The option that applies while no UUID is checked. */
 export const DefaultTargetOption = observer(function DefaultTargetOption(props: Props): ReactNode {
   const { radio, scanTargets } = useServices();
   if (!scanTargets.isUsableChoice([])) {

@@ -26,7 +26,7 @@ import { useServices } from '../../shell/useServices';
 import { DefaultTargetOption } from './DefaultTargetOption';
 
 const formSchema = z.object({ uuid: uuidSchema });
-const LIMIT_MESSAGE = `A scan takes up to ${MAX_TARGET_COUNT} UUIDs. Untick one first.`;
+const LIMIT_MESSAGE = `A scan takes up to ${MAX_TARGET_COUNT} UUIDs. Uncheck one first.`;
 
 interface TargetOption {
   readonly key: string;
@@ -53,7 +53,7 @@ export const TargetsScreen = observer(function TargetsScreen(): ReactNode {
   const { scanner, library } = useServices();
   const runCommand = useCommand();
   const [chosenUuids, setChosenUuids] = useState(scanner.targetUuids);
-  // Separate from the choice, so that an unticked UUID keeps its row.
+  // Separate from the choice, so that an unchecked UUID keeps its row.
   const [typedUuids, setTypedUuids] = useState(scanner.targetUuids);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { uuid: '' } });
   const isChanged = !compareShallow(chosenUuids, scanner.targetUuids);
