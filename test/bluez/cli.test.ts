@@ -1,8 +1,9 @@
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 import { DesktopInstallation } from '../desktop/support/DesktopInstallation';
-import { DOOR, DOOR_ARGUMENTS, LOBBY_ELEMENT_PREFIX } from '../desktop/support/doorBeacon';
+import { DOOR_ARGUMENTS, LOBBY_ELEMENT_PREFIX } from '../desktop/support/doorBeacon';
 import { prepareDesktopBuild } from '../e2e/desktopSupport/openDesktopApp';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { RECEIVED_RSSI } from './guest/Guest';
 import { bootSharedGuest, expectNothingOnAir, POLL_OPTIONS } from './support/sharedGuest';
 import { createBeaconStep, listPayloadChanges, playScenario } from './support/playScenario';
@@ -30,7 +31,7 @@ describe('the built CLI on BlueZ', () => {
     const { exitCode, stdout } = await startScan('--json', '--expect', '1/7').result;
     expect(exitCode).toBe(0);
     expect(JSON.parse(stdout.split('\n')[0])).toMatchObject({
-      ...DOOR,
+      ...DOOR_IBEACON,
       rssi: RECEIVED_RSSI,
       distanceM: 2,
     });

@@ -11,7 +11,8 @@ import type { DesktopRadio } from '../../desktop/radio/DesktopRadio';
 import { openSystemRadio } from '../../desktop/radio/openSystemRadio';
 import { describeRadioContract } from '../contracts/radioContract';
 import { collectPackets } from '../desktop/support/collectPackets';
-import { DOOR, EDDYSTONE_ELEMENT, LOBBY_ELEMENT_PREFIX } from '../desktop/support/doorBeacon';
+import { EDDYSTONE_ELEMENT, LOBBY_ELEMENT_PREFIX } from '../desktop/support/doorBeacon';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { RECEIVED_RSSI } from './guest/Guest';
 import { NON_CONNECTABLE_ADVERTISEMENT } from './guest/VirtualController';
 import { bootSharedGuest, expectNothingOnAir, POLL_OPTIONS } from './support/sharedGuest';
@@ -89,7 +90,7 @@ describeRadioContract('BlueZ, as an unprivileged user', async () => ({
 
 describe('the BlueZ radio', () => {
   it("transmits exactly the specification's layout, as a non-connectable advertisement", async () => {
-    await sender.advertise({ ...DOOR, major: 0x1234, minor: 0xabcd });
+    await sender.advertise({ ...DOOR_IBEACON, major: 0x1234, minor: 0xabcd });
     await expect.poll(() => guest.transmissions, POLL_OPTIONS).not.toEqual([]);
     const [{ data, advertisingType }] = guest.transmissions;
     expect(data.toString('hex')).toBe(`${LOBBY_ELEMENT_PREFIX}1234abcdc5`);
@@ -107,7 +108,7 @@ describe('the BlueZ radio', () => {
 
   it('broadcasts and scans on one adapter at the same time', async () => {
     const scans = await Promise.all([collectPackets(sender), collectPackets(receiver)]);
-    await Promise.all([sender.advertise(DOOR), receiver.advertise(DOOR)]);
+    await Promise.all([sender.advertise(DOOR_IBEACON), receiver.advertise(DOOR_IBEACON)]);
     for (const { packets } of scans) {
       await expect.poll(() => packets.length, POLL_OPTIONS).toBeGreaterThan(4);
     }
@@ -116,7 +117,7 @@ describe('the BlueZ radio', () => {
   it('reports to two instances that start scanning on one adapter simultaneously', async () => {
     const secondReceiver = await openSystemRadio({ adapter: 'hci1' });
     onTestFinished(() => secondReceiver.close());
-    await sender.advertise(DOOR);
+    await sender.advertise(DOOR_IBEACON);
     const scans = await Promise.all([collectPackets(receiver), collectPackets(secondReceiver)]);
     for (const { packets } of scans) {
       await expect
@@ -148,7 +149,7 @@ describe('the BlueZ radio', () => {
     await guest.setPowered(0, false);
     const radio = await openSystemRadio({});
     onTestFinished(() => radio.close());
-    await radio.advertise(DOOR);
+    await radio.advertise(DOOR_IBEACON);
     expect(guest.controllers.map(({ isAdvertising }) => isAdvertising)).toEqual([false, true]);
   });
 
@@ -167,7 +168,7 @@ describe('the BlueZ radio', () => {
     ['a crash of bluetoothd', 'unavailable', () => guest.stopDaemon('KILL')],
   ])('leaves nothing on the air after %s, and works again', async (_name, bluetooth, interrupt) => {
     await collectPackets(receiver);
-    await sender.advertise(DOOR);
+    await sender.advertise(DOOR_IBEACON);
 
     await interrupt();
     await expectStatus(sender, { bluetooth });
@@ -178,7 +179,7 @@ describe('the BlueZ radio', () => {
     await expectNothingOnAir(guest);
 
     const { packets } = await collectPackets(receiver);
-    await sender.advertise(DOOR);
+    await sender.advertise(DOOR_IBEACON);
     await expect.poll(() => packets[3]?.hex, POLL_OPTIONS).toBe(DOOR_ELEMENT);
   });
 });

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import type { IBeacon } from '../../src/core/beacon/identity';
 import { UserError } from '../../src/core/common/errors';
 import type { Packet, Radio, RangedBeacon } from '../../src/core/radio/Radio';
-import { LOBBY_UUID } from '../support/testPlatform';
+import { DOOR_IBEACON, LOBBY_UUID } from '../support/testPlatform';
 
 /** Two radios in range of each other, powered on, with access granted. */
 export interface RadioPair {
@@ -15,8 +15,7 @@ export interface RadioPair {
   dispose(): Promise<void> | void;
 }
 
-const DOOR = { uuid: LOBBY_UUID, major: 1, minor: 7, measuredPower: -59 };
-const TILL = { ...DOOR, minor: 8 };
+const TILL = { ...DOOR_IBEACON, minor: 8 };
 /** Longer than two reports of the slowest radio, which reports once a second. */
 const OBSERVATION_MS = 2_500;
 const POLL_INTERVAL_MS = 100;
@@ -82,8 +81,8 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
 
     async function startHeardBroadcast() {
       const scan = await startRecordingScan(pair.receiver);
-      await pair.sender.advertise(DOOR);
-      expect(await pollUntil(() => scan.hasHeard(DOOR))).toBe(true);
+      await pair.sender.advertise(DOOR_IBEACON);
+      expect(await pollUntil(() => scan.hasHeard(DOOR_IBEACON))).toBe(true);
       return scan;
     }
 
@@ -102,21 +101,23 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
     it('reports a steady beacon repeatedly', async () => {
       const scan = await startHeardBroadcast();
       scan.clear();
-      expect(await pollUntil(() => scan.hasHeard(DOOR))).toBe(true);
+      expect(await pollUntil(() => scan.hasHeard(DOOR_IBEACON))).toBe(true);
     });
 
     it('applies a power change to the live advertisement', async () => {
       const scan = await startHeardBroadcast();
-      await pair.sender.advertise({ ...DOOR, measuredPower: -70 });
+      await pair.sender.advertise({ ...DOOR_IBEACON, measuredPower: -70 });
       scan.clear();
-      expect(await pollUntil(() => scan.hasHeard({ ...DOOR, measuredPower: -70 }))).toBe(true);
+      expect(await pollUntil(() => scan.hasHeard({ ...DOOR_IBEACON, measuredPower: -70 }))).toBe(
+        true,
+      );
     });
 
     it('replaces the advertisement instead of adding a second', async () => {
       const scan = await startHeardBroadcast();
       await pair.sender.advertise(TILL);
       expect(await pollUntil(() => scan.hasHeard(TILL))).toBe(true);
-      expect(await isStillHeard(scan, DOOR)).toBe(false);
+      expect(await isStillHeard(scan, DOOR_IBEACON)).toBe(false);
     });
 
     it('does not report a stopped advertisement to a new scan', async () => {
@@ -126,13 +127,13 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
       await pair.advanceTime(OBSERVATION_MS);
       const scan = await startRecordingScan(pair.receiver);
       await pair.advanceTime(OBSERVATION_MS);
-      expect(scan.hasHeard(DOOR)).toBe(false);
+      expect(scan.hasHeard(DOOR_IBEACON)).toBe(false);
     });
 
     it('applies unawaited calls in call order', async () => {
       const scan = await startRecordingScan(pair.receiver);
-      await Promise.all([pair.sender.advertise(DOOR), pair.sender.stopAdvertising()]);
-      expect(await isStillHeard(scan, DOOR)).toBe(false);
+      await Promise.all([pair.sender.advertise(DOOR_IBEACON), pair.sender.stopAdvertising()]);
+      expect(await isStillHeard(scan, DOOR_IBEACON)).toBe(false);
     });
 
     it('delivers nothing after stopScan', async () => {
@@ -140,7 +141,7 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
       await pair.receiver.stopScan();
       scan.clear();
       await pair.advanceTime(OBSERVATION_MS);
-      expect(scan.hasHeard(DOOR)).toBe(false);
+      expect(scan.hasHeard(DOOR_IBEACON)).toBe(false);
     });
 
     it('notifies listeners of a power-off', async () => {
@@ -152,7 +153,7 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
 
     it('rejects starts with a UserError while powered off', async () => {
       await setPowered(pair.sender, false);
-      await expect(pair.sender.advertise(DOOR)).rejects.toBeInstanceOf(UserError);
+      await expect(pair.sender.advertise(DOOR_IBEACON)).rejects.toBeInstanceOf(UserError);
       await expect(startRecordingScan(pair.sender)).rejects.toBeInstanceOf(UserError);
     });
 
@@ -166,7 +167,7 @@ export function describeRadioContract(name: string, createPair: () => Promise<Ra
       const scan = await startHeardBroadcast();
       await setPowered(pair[role], false);
       await setPowered(pair[role], true);
-      expect(await isStillHeard(scan, DOOR)).toBe(false);
+      expect(await isStillHeard(scan, DOOR_IBEACON)).toBe(false);
     });
   });
 }

@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { FakeRadio } from '../support/FakeRadio';
-import { DOOR, DOOR_ARGUMENTS } from './support/doorBeacon';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { DOOR_ARGUMENTS } from './support/doorBeacon';
 import { runCliToEnd, startCli } from './support/startCli';
 
 beforeEach(() => vi.useFakeTimers());
@@ -17,7 +18,7 @@ describe('beacon broadcast', () => {
   it('broadcasts at the default power until stopped', async () => {
     const cli = await startBroadcast();
     await vi.advanceTimersByTimeAsync(3_600_000);
-    expect(cli.radio.advertisedBeacon).toEqual(DOOR);
+    expect(cli.radio.advertisedBeacon).toEqual(DOOR_IBEACON);
 
     cli.requestStop();
 
@@ -28,7 +29,7 @@ describe('beacon broadcast', () => {
   it('stops after --seconds', async () => {
     const cli = await startBroadcast('--seconds', '1.5');
     await vi.advanceTimersByTimeAsync(1_499);
-    expect(cli.radio.advertisedBeacon).toEqual(DOOR);
+    expect(cli.radio.advertisedBeacon).toEqual(DOOR_IBEACON);
     await vi.advanceTimersByTimeAsync(1);
     expect((await cli.result).exitCode).toBe(0);
   });
@@ -40,7 +41,7 @@ describe('beacon broadcast', () => {
     [['--uuid', '{e2c56db5dffb48d2b060d0f5a71096e0}'], {}],
   ])('accepts %j', async (extraArguments, expectedFields) => {
     const cli = await startBroadcast(...extraArguments);
-    expect(cli.radio.advertisedBeacon).toEqual({ ...DOOR, ...expectedFields });
+    expect(cli.radio.advertisedBeacon).toEqual({ ...DOOR_IBEACON, ...expectedFields });
   });
 
   it.each([

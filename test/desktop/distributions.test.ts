@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rename, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -9,11 +8,13 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { findFreePort } from '../../dev/server/findFreePort';
 import { buildServer } from '../../scripts/buildDistributions';
 import { createHttpSyncClient } from '../../src/platform/sync/createHttpSyncClient';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { createDeployment } from '../sync/support/deployment';
 import { signIn } from '../sync/support/Inbox';
 import { createGroupRow, FIRST_PULL } from '../sync/support/rows';
 import { DesktopInstallation } from './support/DesktopInstallation';
-import { DOOR, LOBBY_ELEMENT_PREFIX } from './support/doorBeacon';
+import { LOBBY_ELEMENT_PREFIX } from './support/doorBeacon';
 import { spawnNode } from './support/spawnNode';
 
 const DOOR_HEX = `${LOBBY_ELEMENT_PREFIX}00010007c5`;
@@ -28,7 +29,10 @@ describe('the desktop directory, outside the checkout', () => {
 
   it('runs a command', async () => {
     const { stdout } = await installation.startBeacon(['decode', DOOR_HEX]).result;
-    expect(JSON.parse(stdout)).toMatchObject({ major: DOOR.major, minor: DOOR.minor });
+    expect(JSON.parse(stdout)).toMatchObject({
+      major: DOOR_IBEACON.major,
+      minor: DOOR_IBEACON.minor,
+    });
   });
 
   it.each([
@@ -63,8 +67,7 @@ describe('the desktop directory, outside the checkout', () => {
 
 describe('the server directory, outside the checkout', () => {
   it('syncs a row', async () => {
-    const directory = await mkdtemp(join(tmpdir(), 'beacon-server-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
+    const directory = createTemporaryDirectory();
     await buildServer(join(directory, 'built'));
     await rename(join(directory, 'built'), join(directory, 'moved'));
     const deployment = await createDeployment();

@@ -3,8 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { describeRadioContract } from '../contracts/radioContract';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { collectPackets } from './support/collectPackets';
-import { DOOR, EDDYSTONE_ELEMENT } from './support/doorBeacon';
+import { EDDYSTONE_ELEMENT } from './support/doorBeacon';
 import { SCRIPTED_HELPER_PATH, ScriptedComputer } from './support/ScriptedComputer';
 import { spawnNode } from './support/spawnNode';
 
@@ -75,7 +76,7 @@ describe('the noble driver', () => {
 describe('the advertising helper', () => {
   it("rejects with the system's reason for a refusal", async () => {
     const radio = await createComputer().openRadio({ behaviour: 'refuse' });
-    await expect(radio.advertise(DOOR)).rejects.toMatchObject({
+    await expect(radio.advertise(DOOR_IBEACON)).rejects.toMatchObject({
       message: 'Could not start the broadcast',
       detail: 'The adapter cannot advertise.',
     });
@@ -83,22 +84,24 @@ describe('the advertising helper', () => {
 
   it('rejects with the install hint when its program is missing', async () => {
     const radio = await createComputer().openRadio({ program: 'missing-helper-program' });
-    await expect(radio.advertise(DOOR)).rejects.toMatchObject({ detail: 'Install the tools.' });
+    await expect(radio.advertise(DOOR_IBEACON)).rejects.toMatchObject({
+      detail: 'Install the tools.',
+    });
   });
 
   it('reports an advertisement that the system aborted', async () => {
     const radio = await createComputer().openRadio({ behaviour: 'abort' });
     const loss = new Promise((resolve) => radio.onAdvertisingLost(resolve));
-    await radio.advertise(DOOR);
+    await radio.advertise(DOOR_IBEACON);
     expect(await loss).toMatchObject({ detail: 'Another program took the adapter.' });
   });
 
   it('starts again after it has exited', async () => {
     const radio = await createComputer().openRadio({ behaviour: 'abort' });
     const loss = new Promise((resolve) => radio.onAdvertisingLost(resolve));
-    await radio.advertise(DOOR);
+    await radio.advertise(DOOR_IBEACON);
     await loss;
-    await expect(radio.advertise(DOOR)).resolves.toBeUndefined();
+    await expect(radio.advertise(DOOR_IBEACON)).resolves.toBeUndefined();
   });
 
   it('ends when its parent is killed', async () => {
@@ -108,7 +111,7 @@ describe('the advertising helper', () => {
       ...['--require', 'tsx/cjs', '--eval'],
       `const { HelperAdvertiser } = require('./desktop/radio/noble/HelperAdvertiser');
        const advertiser = new HelperAdvertiser(${JSON.stringify(command)});
-       advertiser.start(${JSON.stringify(DOOR)}, console.error).then(() => console.log('started'));`,
+       advertiser.start(${JSON.stringify(DOOR_IBEACON)}, console.error).then(() => console.log('started'));`,
     ]);
     await parent.waitForOutput('started');
     expect(computer.readAdvertisedData()).toHaveLength(23);

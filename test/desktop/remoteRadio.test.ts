@@ -7,8 +7,8 @@ import { PACKET_BATCH_INTERVAL_MS } from '../../desktop/host/serveRadio';
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
 import { UserError } from '../../src/core/common/errors';
 import { describeRadioContract } from '../contracts/radioContract';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { collectPackets } from './support/collectPackets';
-import { DOOR } from './support/doorBeacon';
 import { startTestHost } from './support/startTestHost';
 
 const POLL_OPTIONS = { timeout: 20_000 };
@@ -43,21 +43,23 @@ describe('a remote radio', () => {
   beforeEach(async () => {
     server = await startTestHost();
     client = server.connectClient();
-    await client.advertise(DOOR);
+    await client.advertise(DOOR_IBEACON);
   });
   afterEach(() => server.close());
 
   it('keeps the message and the detail of a rejection', async () => {
     server.radio.advertiseError = new UserError('Refused', { detail: 'No free slot.' });
-    await expect(client.advertise(DOOR)).rejects.toMatchObject({
+    await expect(client.advertise(DOOR_IBEACON)).rejects.toMatchObject({
       message: 'Refused',
       detail: 'No free slot.',
     });
   });
 
   it('refuses a beacon with a field out of range', async () => {
-    await expect(client.advertise({ ...DOOR, major: 65_536 })).rejects.toBeInstanceOf(UserError);
-    expect(server.radio.advertiseHistory).toEqual([DOOR]);
+    await expect(client.advertise({ ...DOOR_IBEACON, major: 65_536 })).rejects.toBeInstanceOf(
+      UserError,
+    );
+    expect(server.radio.advertiseHistory).toEqual([DOOR_IBEACON]);
   });
 
   it('ends the broadcast and the scan when its connection drops', async () => {
@@ -73,7 +75,7 @@ describe('a remote radio', () => {
     await once(idleSocket, 'open');
     idleSocket.close();
     await expect.poll(() => server.host.getClientCount(), POLL_OPTIONS).toBe(1);
-    expect(server.radio.advertisedBeacon).toEqual(DOOR);
+    expect(server.radio.advertisedBeacon).toEqual(DOOR_IBEACON);
   });
 
   it('reports a dropped connection, then reconnects', async () => {
@@ -85,7 +87,7 @@ describe('a remote radio', () => {
 
   it('rejects a call that is pending when the host stops', async () => {
     server.radio.advertise = () => new Promise(() => undefined);
-    const failure = client.advertise(DOOR).catch((error) => error);
+    const failure = client.advertise(DOOR_IBEACON).catch((error) => error);
     await server.host.close();
     expect(await failure).toMatchObject({ detail: 'No host.' });
   });

@@ -1,13 +1,14 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
 import { RECORDING_HEADER } from '../../src/core/recording/RecordingWriter';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { FakeRadio } from '../support/FakeRadio';
-import { DOOR, LOBBY_ELEMENT_PREFIX } from './support/doorBeacon';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { LOBBY_ELEMENT_PREFIX } from './support/doorBeacon';
 import { runCliToEnd, startCli } from './support/startCli';
 
 const OTHER_UUID = '00000000-0000-0000-0000-000000000001';
@@ -25,7 +26,7 @@ async function startScan(args: string[] = [], options = {}) {
   return {
     ...cli,
     receiveBeacon(fields = {}, rssi = -65) {
-      const data = encodeAdvertisement({ ...DOOR, ...fields });
+      const data = encodeAdvertisement({ ...DOOR_IBEACON, ...fields });
       cli.radio.scanListener.onPacket({ data, rssi, address: ADDRESS });
     },
     getScreenLines: () => cli.output.stdout.split(CLEAR_SCREEN_DOWN).at(-1).trimEnd().split('\n'),
@@ -37,9 +38,7 @@ async function startScan(args: string[] = [], options = {}) {
 }
 
 function createRecordingPath() {
-  const directory = mkdtempSync(join(tmpdir(), 'beacon-scan-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return join(directory, 'scan.csv');
+  return join(createTemporaryDirectory(), 'scan.csv');
 }
 
 function createExistingRecording() {
@@ -79,12 +78,12 @@ describe('beacon scan', () => {
   });
 
   it('prints a JSON line for each sighting of the chosen UUID', async () => {
-    const scan = await startScan(['--json', '--uuid', DOOR.uuid.toLowerCase()]);
+    const scan = await startScan(['--json', '--uuid', DOOR_IBEACON.uuid.toLowerCase()]);
     scan.receiveBeacon({ uuid: OTHER_UUID });
     scan.receiveBeacon();
     expect(JSON.parse((await scan.stop()).stdout)).toEqual({
       time: START_TIME,
-      ...DOOR,
+      ...DOOR_IBEACON,
       rssi: -65,
       smoothedRssi: -65,
       distanceM: 2,
@@ -115,7 +114,7 @@ describe('beacon scan --expect', () => {
     ['another UUID', { uuid: OTHER_UUID }, -65],
     ['a report without a signal', {}, 127],
   ])('exits with 1 after 30 s when it hears only %s', async (_name, fields, rssi) => {
-    const scan = await startScan(['--uuid', DOOR.uuid, '--expect', '1/7']);
+    const scan = await startScan(['--uuid', DOOR_IBEACON.uuid, '--expect', '1/7']);
     scan.receiveBeacon(fields, rssi);
     await vi.advanceTimersByTimeAsync(30_000);
     expect(await scan.result).toMatchObject({
@@ -143,7 +142,7 @@ describe('beacon scan --record', () => {
     await scan.result;
     expect(readFileSync(path, 'utf8').trim().split(/\r?\n/)).toEqual([
       'time,uuid,major,minor,measured_power,rssi,address,data',
-      `${START_TIME},${DOOR.uuid},1,7,-59,-65,${ADDRESS},020106${LOBBY_ELEMENT_PREFIX}00010007c5`,
+      `${START_TIME},${DOOR_IBEACON.uuid},1,7,-59,-65,${ADDRESS},020106${LOBBY_ELEMENT_PREFIX}00010007c5`,
     ]);
   });
 

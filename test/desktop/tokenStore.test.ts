@@ -1,11 +1,11 @@
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createKeychainEntry } from '../../desktop/system/keychains';
 import { SystemTokenStore } from '../../desktop/system/SystemTokenStore';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 const TOKEN = '{"serverUrl":"https://sync.example.com","token":"a b\'c"}';
 
@@ -35,13 +35,12 @@ describe.each([
   const unlockKeychain = () => rmSync(getPath('locked'));
 
   beforeEach(() => {
-    directory = mkdtempSync(join(tmpdir(), 'beacon-token-'));
+    directory = createTemporaryDirectory();
     writeFileSync(getPath(toolName), SCRIPTED_TOOL, { mode: 0o755 });
     vi.stubEnv('PATH', `${directory}${delimiter}${process.env.PATH}`);
   });
   afterEach(() => {
     vi.unstubAllEnvs();
-    rmSync(directory, { recursive: true });
   });
 
   it('keeps the token in the keychain and in no file', async () => {

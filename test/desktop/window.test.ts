@@ -1,5 +1,5 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { homedir, tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
+import { homedir } from 'node:os';
 import { join } from 'node:path';
 
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
@@ -10,6 +10,7 @@ import { launchBrowser } from '../../desktop/window/launchBrowser';
 import { waitForWindowClose } from '../../desktop/window/waitForWindowClose';
 import { UserError } from '../../src/core/common/errors';
 import { systemClock } from '../../src/platform/systemClock';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 describe('findChromium', () => {
   it('prefers CHROMIUM_PATH', () => {
@@ -48,11 +49,10 @@ describe('launchBrowser', () => {
   }
 
   beforeEach(async () => {
-    directory = await mkdtemp(join(tmpdir(), 'beacon-browser-'));
+    directory = createTemporaryDirectory();
     const script = '#!/bin/sh\nprintf %s "$1" >"$0-argument"';
     await writeFile(getPath('browser'), script, { mode: 0o755 });
   });
-  afterEach(() => rm(directory, { recursive: true }));
 
   it('passes an app URL without dots, so that Chromium restores the window bounds', async () => {
     await runBrowser();

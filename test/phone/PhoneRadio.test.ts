@@ -2,13 +2,11 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { findBlocker } from '../../src/core/radio/blockers';
 import { BackgroundError } from '../../src/core/radio/suspension';
-import { LOBBY_UUID } from '../support/testPlatform';
+import { DOOR_IBEACON, LOBBY_UUID } from '../support/testPlatform';
 import { createAndroidPhone } from './support/createAndroidPhone';
 import { createIphone, ScriptedIosModule } from './support/createIphone';
 import { createNativeError, UNDETERMINED_PERMISSIONS } from './support/ScriptedModule';
 import { startScan } from './support/startScan';
-
-const DOOR = { uuid: LOBBY_UUID, major: 1, minor: 7, measuredPower: -59 };
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -95,17 +93,21 @@ describe.each([
   describe('advertise', () => {
     it('advertises nothing after a failed update', async () => {
       const { radio, nativeModule } = createPhone();
-      await radio.advertise(DOOR);
+      await radio.advertise(DOOR_IBEACON);
       const error = createNativeError('ERR_ADVERTISING_FAILED', 'Out of resources.');
       nativeModule.confirmAdvertising = () => Promise.reject(error);
-      await expect(radio.advertise(DOOR)).rejects.toMatchObject({ detail: 'Out of resources.' });
+      await expect(radio.advertise(DOOR_IBEACON)).rejects.toMatchObject({
+        detail: 'Out of resources.',
+      });
       expect(nativeModule.advertisement).toBeNull();
     });
 
     it('times out when the system never confirms', async () => {
       const { radio, nativeModule } = createPhone();
       nativeModule.confirmAdvertising = () => new Promise(() => undefined);
-      const assertion = expect(radio.advertise(DOOR)).rejects.toThrow('Bluetooth did not respond');
+      const assertion = expect(radio.advertise(DOOR_IBEACON)).rejects.toThrow(
+        'Bluetooth did not respond',
+      );
       await vi.advanceTimersByTimeAsync(10_000);
       await assertion;
     });
@@ -113,7 +115,7 @@ describe.each([
     it('rejects with a BackgroundError when the app left the foreground first', async () => {
       const { radio, nativeModule } = createPhone();
       nativeModule.confirmAdvertising = () => Promise.reject(createNativeError('ERR_BACKGROUND'));
-      await expect(radio.advertise(DOOR)).rejects.toBeInstanceOf(BackgroundError);
+      await expect(radio.advertise(DOOR_IBEACON)).rejects.toBeInstanceOf(BackgroundError);
     });
   });
 
@@ -148,7 +150,7 @@ describe.each([
 describe('PhoneRadio after a JavaScript reload', () => {
   it('stops the advertisement and the ranging of the previous run', async () => {
     const nativeModule = new ScriptedIosModule();
-    Object.assign(nativeModule, { advertisement: DOOR, rangedUuids: [LOBBY_UUID] });
+    Object.assign(nativeModule, { advertisement: DOOR_IBEACON, rangedUuids: [LOBBY_UUID] });
     createIphone(nativeModule);
     await vi.advanceTimersByTimeAsync(0);
     expect(nativeModule).toMatchObject({ advertisement: null, rangedUuids: [] });

@@ -4,12 +4,11 @@ import { Broadcaster } from '../../src/core/broadcast/Broadcaster';
 import { decodeAdvertisement } from '../../src/core/frames/decodeAdvertisement';
 import { RadioAccess } from '../../src/core/radio/RadioAccess';
 import { systemClock as clock } from '../../src/platform/systemClock';
-import { LOBBY_UUID } from '../support/testPlatform';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import { createAndroidPhone } from './support/createAndroidPhone';
 import { createNativeError, UNDETERMINED_PERMISSIONS } from './support/ScriptedModule';
 import { startScan } from './support/startScan';
 
-const DOOR = { uuid: LOBBY_UUID, major: 1, minor: 7, measuredPower: -59 };
 const DOOR_RECORD = '1aff4c000215e2c56db5dffb48d2b060d0f5a71096e000010007c5';
 
 let phone: ReturnType<typeof createAndroidPhone>;
@@ -56,7 +55,7 @@ describe('scanning', () => {
   it('delivers an iBeacon that a second manufacturer element follows', async () => {
     const { onPacket } = await startScan(phone.radio);
     phone.bleManager.receiveRecord(`${DOOR_RECORD}05ff59000102`.padEnd(124, '0'));
-    expect(decodeAdvertisement(onPacket.mock.lastCall[0].data)).toMatchObject(DOOR);
+    expect(decodeAdvertisement(onPacket.mock.lastCall[0].data)).toMatchObject(DOOR_IBEACON);
   });
 
   it('receives at once on the seventh start in 30 s', async () => {
@@ -107,7 +106,7 @@ describe('scanning', () => {
 });
 
 describe('broadcasting', () => {
-  const broadcast = { source: { kind: 'direct', id: 'door' }, label: 'Door', beacon: DOOR };
+  const broadcast = { source: { kind: 'direct', id: 'door' }, label: 'Door', beacon: DOOR_IBEACON };
   let broadcaster: Broadcaster;
   let logEvents: { type: string; message: string }[];
 

@@ -1,14 +1,14 @@
-import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable, Writable } from 'node:stream';
 
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import type { CliContext } from '../../desktop/cli/CliContext';
 import { runAnalyze } from '../../desktop/cli/recording/runAnalyze';
 import { runCliToEnd } from '../desktop/support/startCli';
 import { PAYLOADS } from '../frames/payloads';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { LOBBY_UUID } from '../support/testPlatform';
 
 const DOOR_LINE = `{"type":"ibeacon","uuid":"${LOBBY_UUID}","major":1,"minor":7,"measuredPower":-59}\n`;
@@ -111,11 +111,10 @@ describe('analyze', () => {
 describe('convert', () => {
   let directory: string;
   let outputPath: string;
-  beforeEach(async () => {
-    directory = await mkdtemp(join(tmpdir(), 'beacon-convert-'));
+  beforeEach(() => {
+    directory = createTemporaryDirectory();
     outputPath = join(directory, 'scan.pcap');
   });
-  afterEach(() => rm(directory, { recursive: true }));
 
   test('encodes the payload of a row that has no data', async () => {
     await runCliToEnd(['convert', '-', outputPath], { stdin: createRecording([0, -65]) });

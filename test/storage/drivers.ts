@@ -1,11 +1,10 @@
 import 'fake-indexeddb/auto';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import './sqlite';
 
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 
 import * as storages from '../../src/platform/storage/createStorages';
 
@@ -18,7 +17,5 @@ export { openConnection as openIndexedDb } from '../../src/platform/storage/driv
 
 /** Returns a new name for either driver: a path in a directory that is removed after the test. */
 export function createDatabaseName() {
-  const directory = mkdtempSync(join(tmpdir(), 'beacon-storage-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return join(directory, storages.DATABASE_NAME);
+  return join(createTemporaryDirectory(), storages.DATABASE_NAME);
 }

@@ -1,6 +1,7 @@
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
 import { UserError } from '../../src/core/common/errors';
 import { LOBBY_REGION } from '../monitoring/FakeRegionMonitor';
+import { pickBeaconId, pickGroupId } from '../support/pickRows';
 import { DOOR_BEACON, LOBBY_GROUP, LOBBY_UUID } from '../support/testPlatform';
 import type { SimulatedPhone } from './SimulatedPhone';
 
@@ -24,13 +25,6 @@ const SCENARIO = {
   ],
 };
 
-const pickId = (rows, value) => rows[value % rows.length]?.id ?? 'missing';
-const pickGroupId = ({ library }, value) => pickId(library.groups, value);
-const pickBeaconId = ({ library }, value) =>
-  pickId(
-    library.groups.flatMap(({ id }) => library.getBeacons(id)),
-    value,
-  );
 /** Keeps each fault switched on for about a quarter of the walk. */
 const isFaulty = (value) => value % 4 === 0;
 

@@ -12,6 +12,8 @@ import { MemoryLogStorage, MemoryRecordingStorage, MemoryStorage } from './Memor
 export const LOBBY_UUID = 'E2C56DB5-DFFB-48D2-B060-D0F5A71096E0';
 export const LOBBY_GROUP = { name: 'Lobby test', proximityUuid: LOBBY_UUID };
 export const DOOR_BEACON = { label: 'Door', major: 1, minor: 7, measuredPower: -59 };
+/** The advertisement of `DOOR_BEACON` in `LOBBY_GROUP`. */
+export const DOOR_IBEACON = { uuid: LOBBY_UUID, major: 1, minor: 7, measuredPower: -59 };
 
 export class FakeLifecycle implements AppLifecycle {
   private foreground = true;

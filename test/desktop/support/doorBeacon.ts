@@ -1,6 +1,5 @@
 import { LOBBY_UUID } from '../../support/testPlatform';
 
-export const DOOR = { uuid: LOBBY_UUID, major: 1, minor: 7, measuredPower: -59 };
 export const DOOR_ARGUMENTS = ['--uuid', LOBBY_UUID, '--major', '1', '--minor', '7'];
 
 /** The manufacturer element of an iBeacon with `LOBBY_UUID`, up to the major. */

@@ -8,6 +8,7 @@ import { UserError } from '../../../src/core/common/errors';
 import { compareRows } from '../../../src/core/sync/compareRows';
 import { convertToSyncRow, LOCAL_TABLES } from '../../../src/core/sync/localRows';
 import { getRowKey, SYNC_TABLES, type SyncRow } from '../../../src/core/sync/syncRow';
+import { pickBeaconId, pickGroupId, pickItem, pickRegionId } from '../../support/pickRows';
 import { DOOR_BEACON, LOBBY_GROUP } from '../../support/testPlatform';
 import { LOBBY_REGION } from './rows';
 import { Simulation, type Device } from './Simulation';
@@ -16,23 +17,6 @@ const CLOCK_SKEWS_MS = [0, DAY_MS, -DAY_MS, 2 * MINUTE_MS, -2 * MINUTE_MS];
 // The longest delay exceeds the call timeout.
 const NETWORK_DELAYS_MS = [0, 50, 700, 3000, 12_000];
 const PAUSES_MS = [0, 0, 0, 300, 1100, 1100, 4000, 30_000];
-
-function pickItem<Item>(items: readonly Item[], value: number) {
-  return items[value % items.length];
-}
-
-function pickGroupId({ library }: Device, value: number) {
-  return pickItem(library.groups, value)?.id ?? '';
-}
-
-function pickBeaconId({ library }: Device, value: number) {
-  const beacons = library.groups.flatMap(({ id }) => library.getBeacons(id));
-  return pickItem(beacons, value)?.id ?? '';
-}
-
-function pickRegionId({ library }: Device, value: number) {
-  return pickItem(library.regions, value)?.id ?? '';
-}
 
 type Action = (device: Device, value: number, history: History) => unknown;
 
