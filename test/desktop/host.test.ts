@@ -37,9 +37,13 @@ describe('the desktop host', () => {
     expect(new URL(server.host.origin).hostname).toBe('127.0.0.1');
   });
 
-  it('serves the app at any page path, under a content security policy', async () => {
+  it('serves the app at any page path', async () => {
     const response = await sendRequest('/beacons/new', { headers: { accept: 'text/html' } });
     expect(response).toMatchObject({ status: 200, text: expect.stringContaining('Test app') });
+  });
+
+  it('serves the app under a content security policy', async () => {
+    const response = await sendRequest('/beacons/new', { headers: { accept: 'text/html' } });
     expect(response.headers['content-security-policy']).toContain("script-src 'self';");
   });
 

@@ -96,9 +96,13 @@ describe('with automation links allowed', () => {
     expect(radio.advertisedBeacon.minor).toBe(8);
   });
 
-  test('links start and stop a scan', async () => {
+  test('a link starts a scan', async () => {
     await openLinks(`scan/start?uuid=${LOBBY_UUID}`);
     expect([services.scanner.isScanning, radio.scannedUuids]).toEqual([true, [LOBBY_UUID]]);
+  });
+
+  test('a link stops a scan', async () => {
+    await services.scanner.startScan([LOBBY_UUID]);
     await openLinks('scan/stop');
     expect(radio.scanListener).toBeNull();
   });

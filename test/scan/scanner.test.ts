@@ -70,12 +70,19 @@ describe('start and stop', () => {
     ]);
   });
 
-  test('a stopped scan keeps its readings frozen, and counts none as live', async () => {
+  test('a stopped scan keeps its readings frozen', async () => {
     const { radio, scanner, session } = await createRunningScan();
     deliverBeacon(radio);
     await scanner.stopScan();
     await vi.advanceTimersByTimeAsync(600_000);
     expect(session.getReading(DOOR_SIGHTING)?.distanceM).toBe(2);
+  });
+
+  test('a stopped scan counts no reading as live', async () => {
+    const { radio, scanner } = await createRunningScan();
+    deliverBeacon(radio);
+    await scanner.stopScan();
+
     expect(scanner.counts.near).toBe(0);
   });
 

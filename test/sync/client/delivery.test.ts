@@ -178,13 +178,18 @@ async function pushInvalidRow() {
   return pair;
 }
 
-test('a rejected row is shown in the status, and does not block the others', async () => {
-  const { first, second, group, door } = await pushInvalidRow();
+test('a rejected row is shown in the status', async () => {
+  const { first, door } = await pushInvalidRow();
 
   expect(first.getStatus().title).toBe('1 item not synced');
   expect(first.replica.outbox.listRejectedRows()).toMatchObject([
     { row: { id: door.id }, reason: expect.stringContaining('label') },
   ]);
+});
+
+test('a rejected row does not block the others', async () => {
+  const { second, group } = await pushInvalidRow();
+
   expect(second.library.getGroup(group.id).name).toBe('Atrium');
 });
 

@@ -154,7 +154,7 @@ test.each([
   expect(response.headers.get('access-control-allow-origin')).toBe(expectedOrigin);
 });
 
-test('the OpenAPI description lists every route, and the fields of a row', async () => {
+test('the OpenAPI description lists every route', async () => {
   const { paths } = await (await sendRequest('/openapi.json')).json();
 
   expect(Object.keys(paths).sort()).toEqual([
@@ -167,5 +167,10 @@ test('the OpenAPI description lists every route, and the fields of a row', async
     '/v1/sync/pull',
     '/v1/sync/push',
   ]);
+});
+
+test('the OpenAPI description has the fields of a row', async () => {
+  const { paths } = await (await sendRequest('/openapi.json')).json();
+
   expect(JSON.stringify(paths['/v1/sync/push'].post.requestBody)).toContain('"measuredPower"');
 });

@@ -98,17 +98,26 @@ test('a push whose database connection is cut stores nothing, and its retry succ
   expect((await pullAllRows(client, token)).rows).toEqual(stalledPush.rows);
 });
 
-test('the health check fails during a database outage, and long polls work after it', async () => {
-  const { url, client, token } = await startSignedInServer();
-  const getHealthStatus = async () => (await fetch(`${url}/healthz`)).status;
+async function recoverFromDatabaseOutage() {
+  const server = await startSignedInServer();
+  const getHealthStatus = async () => (await fetch(`${server.url}/healthz`)).status;
+
   await deployment.database.setConnectionsAllowed(false);
   await deployment.database.terminateServerConnections();
   const statusDuringOutage = await getHealthStatus();
   await deployment.database.setConnectionsAllowed(true);
-  expect(statusDuringOutage).toBe(503);
   await expect.poll(getHealthStatus, POLL_OPTIONS).toBe(200);
+  return { ...server, statusDuringOutage };
+}
 
+test('the health check fails during a database outage', async () => {
+  expect((await recoverFromDatabaseOutage()).statusDuringOutage).toBe(503);
+});
+
+test('long polls work after a database outage', async () => {
+  const { client, token } = await recoverFromDatabaseOutage();
   const { page } = await startLongPoll(client, token);
+
   await client.push(token, [createGroupRow()]);
 
   expect((await page).rows).toHaveLength(1);
