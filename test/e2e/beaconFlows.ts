@@ -7,7 +7,7 @@ import { serializeExportFile, type ExportedGroup } from '../../src/core/transfer
 import { DOOR_BEACON, LOBBY_GROUP } from '../support/testPlatform';
 import type { User } from './support/user';
 
-interface Device {
+export interface Device {
   readonly page: Page;
 }
 

@@ -47,7 +47,7 @@ test('a dialog traps the focus, closes on Escape and returns the focus', async (
   await expect(getButton(device, 'Delete group')).toBeFocused();
 });
 
-test('Escape asks before it discards typed text, and Enter saves it', async ({ lab, user }) => {
+test('typed text can still be saved after Escape and "Keep editing"', async ({ lab, user }) => {
   const device = await lab.openDevice({ name: 'A' });
   await openLobbyGroup(user, device);
   await user.activate(getButton(device, 'Add beacon'));

@@ -1,11 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { getButton, getField, openTab } from './beaconFlows';
+import { getButton, getField, openTab, type Device } from './beaconFlows';
 import type { User } from './support/user';
-
-interface Device {
-  readonly page: Page;
-}
 
 /** Its name is like "1/7, Near, 2.00 m, −65 dBm, Door, last seen 14:03:07". */
 export function getReadingRow(device: Device, pair: string) {

@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { createDeployment } from '../sync/support/deployment';
 import type { Inbox } from '../sync/support/Inbox';
-import { getButton, getField, getHeading, getRow, openTab } from './beaconFlows';
+import { getButton, getField, getHeading, getRow, openTab, type Device } from './beaconFlows';
 import { expect, test as labTest } from './support/fixtures';
 import type { User } from './support/user';
-
-interface Device {
-  readonly page: Page;
-}
 
 interface SyncServer {
   readonly url: string;
