@@ -1,10 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-
 import { UserError } from '../../src/core/common/errors';
 import type { Blocker } from '../../src/core/radio/blockers';
 import type { SystemSettings } from '../../src/core/system/SystemSettings';
 import { findExecutable } from './findExecutable';
+import { spawnDetached } from './spawnDetached';
 
 type CommandLine = readonly [program: string, ...args: string[]];
 
@@ -36,8 +34,6 @@ export const systemSettings: SystemSettings = {
       throw new UserError('No Bluetooth settings app was found. Use "bluetoothctl" in a terminal.');
     }
     const [program, ...args] = command;
-    const child = spawn(program, args, { detached: true, stdio: 'ignore' });
-    child.unref();
-    await once(child, 'spawn');
+    await spawnDetached(program, args);
   },
 };

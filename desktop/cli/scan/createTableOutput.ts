@@ -4,9 +4,10 @@ import { formatCount, formatInteger } from '../../../src/core/common/text';
 import type { BeaconReading } from '../../../src/core/scan/BeaconReading';
 import type { BeaconTracker } from '../../../src/core/scan/BeaconTracker';
 import type { CliContext } from '../CliContext';
+import { truncateLine } from '../truncateLine';
 import type { ScanOutput } from './ScanOutput';
 
-const DEFAULT_TERMINAL_SIZE = { columns: 80, rows: 24 };
+const DEFAULT_TERMINAL_ROW_COUNT = 24;
 /** The header, the summary and the line that holds the cursor. */
 const RESERVED_LINE_COUNT = 3;
 
@@ -84,11 +85,10 @@ export function createTableOutput(
   return {
     flush() {
       if (!stdout.isTTY) return;
-      // Lines that wrap or scroll out of view cannot be redrawn.
-      const maxLength = (stdout.columns || DEFAULT_TERMINAL_SIZE.columns) - 1;
-      const maxRowCount = (stdout.rows || DEFAULT_TERMINAL_SIZE.rows) - RESERVED_LINE_COUNT;
+      // Lines that scroll out of view cannot be redrawn.
+      const maxRowCount = (stdout.rows || DEFAULT_TERMINAL_ROW_COUNT) - RESERVED_LINE_COUNT;
       const lines = formatTable(tracker, clock.getEpochMs(), Math.max(0, maxRowCount));
-      drawLines(lines.map((line) => line.slice(0, maxLength)));
+      drawLines(lines.map((line) => truncateLine(line, stdout)));
     },
     close: () => drawLines(formatTable(tracker, clock.getEpochMs(), Infinity)),
   };

@@ -3,9 +3,9 @@ import { clearLine, cursorTo } from 'node:readline';
 import { formatCountdown } from '../../../src/core/scenario/describe';
 import type { ScenarioPlayer } from '../../../src/core/scenario/ScenarioPlayer';
 import type { OutputStream } from '../CliContext';
+import { truncateLine } from '../truncateLine';
 
 const BAR_WIDTH = 24;
-const DEFAULT_COLUMN_COUNT = 80;
 
 /** A line that is redrawn in place. It writes nothing unless the stream is a terminal. */
 export class ProgressLine {
@@ -26,8 +26,7 @@ export class ProgressLine {
       : 'repeats until Ctrl-C';
     const line = `${bar} ${formatCountdown(current.endMs - elapsedMs)} left, ${total}`;
     this.clearProgress();
-    // A line that wraps cannot be redrawn.
-    this.stream.write(line.slice(0, (this.stream.columns || DEFAULT_COLUMN_COUNT) - 1));
+    this.stream.write(truncateLine(line, this.stream));
   }
 
   clearProgress(): void {

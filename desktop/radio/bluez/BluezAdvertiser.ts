@@ -1,9 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
 
 import type { IBeacon } from '../../../src/core/beacon/identity';
 import { UserError } from '../../../src/core/common/errors';
+import { spawnDetached } from '../../system/spawnDetached';
 import type { Advertiser } from '../RadioDriver';
 import type { AdapterMonitor } from './AdapterMonitor';
 import { registerAdvertisement, unregisterAdvertisement } from './advertisement';
@@ -16,9 +15,7 @@ const CLEANUP_SCRIPT_PATH = join(__dirname, 'advertisementCleanupMain');
 /** The process is detached, because Bluetooth can return long after this one has exited. */
 async function startCleanupProcess({ name }: BluezAdapter): Promise<void> {
   const args = [...process.execArgv, CLEANUP_SCRIPT_PATH, name];
-  const child = spawn(process.execPath, args, { detached: true, stdio: 'ignore' });
-  child.unref();
-  await once(child, 'spawn');
+  await spawnDetached(process.execPath, args);
 }
 
 export class BluezAdvertiser implements Advertiser {
