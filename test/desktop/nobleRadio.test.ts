@@ -75,7 +75,7 @@ describe('the noble driver', () => {
 
 describe('the advertising helper', () => {
   it("rejects with the system's reason for a refusal", async () => {
-    const radio = await createComputer().openRadio({ behaviour: 'refuse' });
+    const radio = await createComputer().openRadio({ behavior: 'refuse' });
     await expect(radio.advertise(DOOR_IBEACON)).rejects.toMatchObject({
       message: 'Could not start the broadcast',
       detail: 'The adapter cannot advertise.',
@@ -90,14 +90,14 @@ describe('the advertising helper', () => {
   });
 
   it('reports an advertisement that the system aborted', async () => {
-    const radio = await createComputer().openRadio({ behaviour: 'abort' });
+    const radio = await createComputer().openRadio({ behavior: 'abort' });
     const loss = new Promise((resolve) => radio.onAdvertisingLost(resolve));
     await radio.advertise(DOOR_IBEACON);
     expect(await loss).toMatchObject({ detail: 'Another program took the adapter.' });
   });
 
   it('starts again after it has exited', async () => {
-    const radio = await createComputer().openRadio({ behaviour: 'abort' });
+    const radio = await createComputer().openRadio({ behavior: 'abort' });
     const loss = new Promise((resolve) => radio.onAdvertisingLost(resolve));
     await radio.advertise(DOOR_IBEACON);
     await loss;

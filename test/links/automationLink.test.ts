@@ -94,7 +94,7 @@ test('every link in the manual is valid', () => {
 
 test.each([
   ['blebeacon://scan/stop', false, null],
-  ['blebeacon://misspelt', false, null],
+  ['blebeacon://misspelled', false, null],
   ['blebeacon://scan/stop', true, '/'],
   ['blebeacon:///', true, 'blebeacon:///'],
   [

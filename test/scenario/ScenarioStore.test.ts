@@ -52,7 +52,7 @@ test('a duplicate follows its original and is edited separately', async () => {
   expect(getDurations()).toEqual([1, 9, 2, 3]);
 });
 
-test('deleting a step twice does not delete its neighbour', async () => {
+test('deleting a step twice does not delete its neighbor', async () => {
   const { key } = getStep(1);
   await Promise.allSettled([store.deleteStep(scenarioId, key), store.deleteStep(scenarioId, key)]);
   expect(getDurations()).toEqual([1, 3]);

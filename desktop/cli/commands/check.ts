@@ -6,7 +6,7 @@ import { formatExamples } from '../options';
 export function registerCheckCommand(program: Command, context: CliContext): void {
   program
     .command('check')
-    .description('validate an export or a scenario, and print it normalised')
+    .description('validate an export or a scenario, and print it normalized')
     .argument('<file>', 'an export or scenario file, or - for standard input')
     .addHelpText(
       'after',

@@ -11,7 +11,7 @@ export function hasSignal(rssi: number): boolean {
   return rssi < 0;
 }
 
-/** Factory defaults such as 0 or −3 are common, and would give distances of kilometres. */
+/** Factory defaults such as 0 or −3 are common, and would give distances of kilometers. */
 export function isCalibrated(measuredPower: number): boolean {
   return measuredPower >= MIN_MEASURED_POWER && measuredPower <= MAX_MEASURED_POWER;
 }

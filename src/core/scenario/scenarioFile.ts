@@ -48,7 +48,7 @@ const repeatLikeSchema = repeatSchema.or(z.literal(true));
 const FILE_KEYS = ['format', 'version', ...Object.keys(fileSchema.shape)];
 const STEP_KEYS = Object.keys(stepSchema.shape);
 
-/** `beacon` and `rampTo` are optional, so ignoring a misspelt key would change what is played. */
+/** `beacon` and `rampTo` are optional, so ignoring a misspelled key would change what is played. */
 function assertKnownStepKeys(value: unknown, location: string): void {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return;
   const unknownKey = Object.keys(value).find(
@@ -62,7 +62,7 @@ function assertKnownStepKeys(value: unknown, location: string): void {
 }
 
 /** Other top-level keys are ignored, unless one could be a misnamed `repeat`, such as `"loop": true`. */
-function assertNoMisspeltRepeat(document: Record<string, unknown>): void {
+function assertNoMisspelledRepeat(document: Record<string, unknown>): void {
   if (document.repeat !== undefined) return;
   const suspectKey = Object.keys(document).find(
     (key) => !FILE_KEYS.includes(key) && repeatLikeSchema.safeParse(document[key]).success,
@@ -96,7 +96,7 @@ export function parseScenarioDraft(text: string): Scenario {
     document,
     'In the file',
   );
-  assertNoMisspeltRepeat(document);
+  assertNoMisspelledRepeat(document);
   if (steps.length > MAX_STEP_COUNT) {
     const detail = `It has ${formatInteger(steps.length)} steps, and the limit is ${formatInteger(MAX_STEP_COUNT)}.`;
     throw createRejection(SCENARIO_FORMAT, detail);

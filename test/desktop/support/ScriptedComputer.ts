@@ -55,8 +55,8 @@ export class ScriptedComputer {
     writeFileSync(this.statePath, '');
   }
 
-  async openRadio({ behaviour = '', program = process.execPath } = {}) {
-    const args = [SCRIPTED_HELPER_PATH, this.statePath, behaviour];
+  async openRadio({ behavior = '', program = process.execPath } = {}) {
+    const args = [SCRIPTED_HELPER_PATH, this.statePath, behavior];
     const helper = { program, args, installHint: 'Install the tools.' };
     this.radio = new SystemRadio(await openNobleDriver(new Noble(this.bindings), helper));
     return this.radio;

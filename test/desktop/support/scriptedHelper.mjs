@@ -3,7 +3,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-const [statePath, behaviour] = process.argv.slice(2);
+const [statePath, behavior] = process.argv.slice(2);
 
 function writeState(text) {
   writeFileSync(`${statePath}.tmp`, text);
@@ -18,9 +18,9 @@ function exitWithFailure(reason) {
 process.on('exit', () => writeState(''));
 
 for await (const request of createInterface(process.stdin)) {
-  if (behaviour === 'refuse') exitWithFailure('The adapter cannot advertise.');
+  if (behavior === 'refuse') exitWithFailure('The adapter cannot advertise.');
   writeState(request === 'stop' ? '' : request);
   // PowerShell ends its lines with CRLF.
   process.stdout.write('ok\r\n');
-  if (behaviour === 'abort') exitWithFailure('Another program took the adapter.');
+  if (behavior === 'abort') exitWithFailure('Another program took the adapter.');
 }

@@ -5,7 +5,7 @@ export type NodeProcess = ReturnType<typeof spawnNode>;
 
 /** Starts Node. `options.env` is added to this process's variables. */
 export function spawnNode(args: string[], options: SpawnOptionsWithoutStdio = {}) {
-  // Test runners set these: NODE_PATH to the checkout's packages, and both colour variables.
+  // Test runners set these: NODE_PATH to the checkout's packages, and both color variables.
   const unsetVariables = { NODE_PATH: undefined, FORCE_COLOR: undefined };
   const env = { ...process.env, ...unsetVariables, ...options.env };
   const child = spawn(process.execPath, args, { ...options, env });
