@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { DOOR, DOOR_PAYLOAD } from '../lab/support';
+import { DOOR_PAYLOAD } from '../lab/support';
+import { DOOR_IBEACON } from '../support/testPlatform';
 import {
   addBeacon,
   createGroup,
@@ -135,7 +136,7 @@ test('an added iPhone brings its watch', async ({ lab }) => {
 });
 
 test('arrow keys move a marker', async ({ lab }) => {
-  lab.addFixedBeacons([DOOR]);
+  lab.addFixedBeacons([DOOR_IBEACON]);
   const page = await lab.openLabPage();
 
   await getMarker(page, 'Fixed 1').press('ArrowRight');
@@ -194,7 +195,7 @@ test('a played recording appears on a dashboard with its RSSI', async ({ lab, us
 
   await playRecording(
     page,
-    `time,uuid,major,minor,measured_power,rssi\n2026-03-01T10:00:00.000Z,${DOOR.uuid},1,7,-59,-79`,
+    `time,uuid,major,minor,measured_power,rssi\n2026-03-01T10:00:00.000Z,${DOOR_IBEACON.uuid},1,7,-59,-79`,
   );
 
   await expect(getReadingRow(scanner, '1/7')).toContainText('−79 dBm');
@@ -234,7 +235,7 @@ test('two phones fit beside the floor plan in half of a 1,920-pixel screen', asy
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the lab page has no axe violation in ${colorScheme} mode`, async ({ lab }) => {
-    lab.addFixedBeacons([DOOR]);
+    lab.addFixedBeacons([DOOR_IBEACON]);
     const page = await lab.openLabPage(['android'], { colorScheme });
     await expect(getButton({ page }, 'Load demo')).toBeEnabled();
 

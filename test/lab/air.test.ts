@@ -3,7 +3,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { getDistanceM } from '../../dev/air/floor';
 import { Lab } from '../../dev/Lab';
 import { systemClock } from '../../src/platform/systemClock';
-import { createRoom, DOOR, DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { createRoom, DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -38,7 +39,7 @@ describe('the air', () => {
 
   it('keeps the RSSI when the measured power changes', async () => {
     const { sender, scan } = await createRoom('android');
-    await sender.radio.advertise({ ...DOOR, measuredPower: -80 });
+    await sender.radio.advertise({ ...DOOR_IBEACON, measuredPower: -80 });
     vi.advanceTimersByTime(1);
     expect(scan.packets).toMatchObject([{ rssi: -65 }]);
   });

@@ -3,7 +3,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { findPayloadWarning, parsePayloadText, summarizePayloads } from '../../dev/air/payloadText';
 import { Lab } from '../../dev/Lab';
 import { systemClock } from '../../src/platform/systemClock';
-import { DOOR, DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
 
 let lab: Lab;
 let packets;
@@ -65,8 +66,8 @@ describe('a recording', () => {
   const HEADER = 'time,uuid,major,minor,measured_power,rssi';
   const RECORDING = [
     HEADER,
-    `2026-03-01T10:00:00.000Z,${DOOR.uuid},1,7,-59,-71`,
-    `2026-03-01T10:00:03.000Z,${DOOR.uuid},1,7,-59,-48`,
+    `2026-03-01T10:00:00.000Z,${DOOR_IBEACON.uuid},1,7,-59,-71`,
+    `2026-03-01T10:00:03.000Z,${DOOR_IBEACON.uuid},1,7,-59,-48`,
   ].join('\n');
 
   it('plays each packet with its recorded RSSI', () => {

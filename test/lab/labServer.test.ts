@@ -14,7 +14,8 @@ import { DEVICE_PROFILES } from '../../dev/system/deviceKinds';
 import { encodeAdvertisement } from '../../src/core/beacon/encode';
 import { RemoteRadio } from '../../src/platform/desktop/RemoteRadio';
 import { systemClock } from '../../src/platform/systemClock';
-import { DOOR, DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { DOOR_PAYLOAD, getPayloadHex, recordScan } from './support';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 
@@ -73,7 +74,7 @@ describe('the lab server', () => {
 
   it('delivers every packet of 1,000 beacons over a socket', async () => {
     const payloads = Array.from({ length: 1_000 }, (_, minor) =>
-      getPayloadHex({ data: encodeAdvertisement({ ...DOOR, minor }) }),
+      getPayloadHex({ data: encodeAdvertisement({ ...DOOR_IBEACON, minor }) }),
     );
     const radio = new RemoteRadio({
       capabilities: DEVICE_PROFILES.desktop.capabilities,
@@ -100,12 +101,18 @@ describe('dev:beacon', () => {
   it('hears a beacon on the air', async () => {
     server.lab.addFixedBeacons(DOOR_PAYLOAD);
     const { stdout } = await runDevBeacon('scan', '--json', '--expect', '1/7', '--seconds', '30');
-    expect(JSON.parse(stdout.split('\n')[0])).toMatchObject({ ...DOOR, rssi: -65 });
+    expect(JSON.parse(stdout.split('\n')[0])).toMatchObject({ ...DOOR_IBEACON, rssi: -65 });
   });
 
   it('broadcasts onto the air, and leaves the floor when it ends', async () => {
     const { packets } = await recordScan(server.lab.addDevice('desktop', 'lab-page').radio);
-    await runDevBeacon('broadcast', `--uuid=${DOOR.uuid}`, '--major=1', '--minor=7', '--seconds=1');
+    await runDevBeacon(
+      'broadcast',
+      `--uuid=${DOOR_IBEACON.uuid}`,
+      '--major=1',
+      '--minor=7',
+      '--seconds=1',
+    );
     expect(getPayloadHex(packets[0])).toBe(DOOR_PAYLOAD);
     await expect.poll(() => server.lab.devices.length, POLL_OPTIONS).toBe(1);
   });

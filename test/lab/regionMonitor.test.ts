@@ -3,7 +3,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { VirtualRegionMonitor } from '../../dev/system/VirtualRegionMonitor';
 import { systemClock } from '../../src/platform/systemClock';
 import monitoringCases from '../native/cases/monitoring.json';
-import { createRoom, DOOR } from './support';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { createRoom } from './support';
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
 afterEach(() => void vi.useRealTimers());
@@ -60,7 +61,7 @@ describe('the cases of the native monitors', () => {
 describe('a monitoring device', () => {
   const REGION = {
     id: 'lobby',
-    proximityUuid: DOOR.uuid,
+    proximityUuid: DOOR_IBEACON.uuid,
     major: null,
     minor: null,
     notifyEntry: true,

@@ -3,7 +3,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { Lab } from '../../dev/Lab';
 import { systemClock } from '../../src/platform/systemClock';
 import { describeRadioContract } from '../contracts/radioContract';
-import { createRoom, DOOR, recordScan } from './support';
+import { DOOR_IBEACON } from '../support/testPlatform';
+import { createRoom, recordScan } from './support';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -27,7 +28,7 @@ describe('an iPhone', () => {
     const { scan } = await createRoom('iphone');
     vi.advanceTimersByTime(3_000);
     const report = {
-      uuid: DOOR.uuid,
+      uuid: DOOR_IBEACON.uuid,
       major: 1,
       minor: 7,
       rssi: -65,
@@ -47,7 +48,7 @@ describe('an iPhone', () => {
   it('takes about 30 s to follow a power change', async () => {
     const { sender, scan } = await createRoom('iphone');
     vi.advanceTimersByTime(1_000);
-    await sender.radio.advertise({ ...DOOR, measuredPower: -65 });
+    await sender.radio.advertise({ ...DOOR_IBEACON, measuredPower: -65 });
     vi.advanceTimersByTime(2_000);
     expect(scan.rangedBeacons.at(-1).accuracyM).toBeGreaterThan(1.75);
     vi.advanceTimersByTime(28_000);
@@ -66,7 +67,7 @@ describe('an iPhone', () => {
 
   it('has no estimate for an uncalibrated beacon', async () => {
     const { sender, scan } = await createRoom('iphone');
-    await sender.radio.advertise({ ...DOOR, measuredPower: 0 });
+    await sender.radio.advertise({ ...DOOR_IBEACON, measuredPower: 0 });
     vi.advanceTimersByTime(1_000);
     expect(scan.rangedBeacons).toMatchObject([{ rssi: -65, accuracyM: -1, proximity: 'unknown' }]);
   });

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import {
   DEFAULT_MEASURED_POWER,
-  fromIntegerText,
-  identifierSchema,
+  identifierTextSchema,
   MAX_IDENTIFIER,
-  measuredPowerSchema,
+  measuredPowerTextSchema,
   nameSchema,
 } from '../../core/beacon/fields';
 import type { MajorMinor } from '../../core/beacon/identity';
@@ -14,9 +13,9 @@ import type { BeaconInput } from '../../core/library/model';
 
 export const beaconFormSchema = z.object({
   label: nameSchema,
-  major: fromIntegerText(identifierSchema),
-  minor: fromIntegerText(identifierSchema),
-  measuredPower: fromIntegerText(measuredPowerSchema),
+  major: identifierTextSchema,
+  minor: identifierTextSchema,
+  measuredPower: measuredPowerTextSchema,
 });
 
 export type BeaconFormValues = z.input<typeof beaconFormSchema>;

@@ -2,13 +2,13 @@ import { useLocalSearchParams, type Href } from 'expo-router';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
-import { fromIntegerText, identifierSchema, uuidSchema } from '../../core/beacon/fields';
+import { identifierTextSchema, uuidSchema } from '../../core/beacon/fields';
 import type { BeaconIdentity } from '../../core/beacon/identity';
 
 const paramsSchema = z.object({
   uuid: uuidSchema,
-  major: fromIntegerText(identifierSchema),
-  minor: fromIntegerText(identifierSchema),
+  major: identifierTextSchema,
+  minor: identifierTextSchema,
 });
 
 export function getBeaconHref(

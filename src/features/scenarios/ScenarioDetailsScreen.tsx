@@ -25,11 +25,11 @@ import { getScenarioHref, SCENARIOS_HREF } from './routes';
 function DetailsForm({ scenario }: { readonly scenario?: StoredScenario }): ReactNode {
   const { scenarioStore } = useServices();
   const runCommand = useExclusiveCommand();
-  const isNameFree = (name: string): boolean =>
+  const isNameAvailable = (name: string): boolean =>
     [undefined, scenario?.id].includes(scenarioStore.findByName(name)?.id);
   const { name = '', repeat = 1 } = scenario ?? {};
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createDetailsFormSchema(isNameFree)),
+    resolver: zodResolver(createDetailsFormSchema(isNameAvailable)),
     mode: 'onChange',
     defaultValues: {
       name,

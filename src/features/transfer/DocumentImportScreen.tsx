@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { describeError, UserError } from '../../core/common/errors';
+import { UserError, wrapError } from '../../core/common/errors';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../core/transfer/jsonDocument';
 import {
   Banner,
@@ -68,10 +68,7 @@ export function DocumentImportScreen<Content extends object>(props: Props<Conten
         const sourceText = await source;
         if (sourceText !== undefined) setContent(parseText(sourceText));
       } catch (cause) {
-        const detail = describeError(cause);
-        setError(
-          cause instanceof UserError ? cause : new UserError('Could not read the file', { detail }),
-        );
+        setError(wrapError('Could not read the file', cause));
       }
     },
     [parseText],

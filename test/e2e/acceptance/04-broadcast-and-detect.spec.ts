@@ -1,4 +1,4 @@
-import { DOOR } from '../../lab/support';
+import { DOOR_IBEACON } from '../../support/testPlatform';
 import { getButton } from '../beaconFlows';
 import { startBroadcastAndScan } from '../broadcastFlows';
 import { getReadingRow } from '../scanFlows';
@@ -11,7 +11,7 @@ for (const kind of ['android', 'iphone'] as const) {
   }) => {
     const { broadcaster, scanner } = await startBroadcastAndScan(user, lab, kind);
 
-    expect(broadcaster.getState().advertisedBeacon).toEqual(DOOR);
+    expect(broadcaster.getState().advertisedBeacon).toEqual(DOOR_IBEACON);
     await expect(getButton(scanner, /^Scan for: E2C56DB5/)).toBeVisible();
     await expect(getReadingRow(scanner, '1/7')).toContainText('−65 dBm');
     await expect(getReadingRow(scanner, '1/7')).toContainText('2.00 m');
