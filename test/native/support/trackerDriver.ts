@@ -9,7 +9,7 @@ export type RunDriver = (commands: string[]) => Promise<Record<string, unknown>[
 
 export const SET_LOBBY_REGION = `setRegions lobby,${LOBBY_UUID},,,true,true`;
 export const ENTER_LOBBY = ['report lobby inside', `hear ${LOBBY_UUID},1,7,-60`];
-export const EXIT_LOBBY = ['wait 60', 'report lobby outside'];
+const EXIT_LOBBY = ['wait 60', 'report lobby outside'];
 
 export function createDriver(program: string, args: string[]): RunDriver {
   return async (commands) => {
