@@ -1,4 +1,4 @@
-// Stands in for advertise.swift and advertise.ps1. Usage: scriptedHelper.mjs STATE_FILE [BEHAVIOUR]
+// Stands in for advertise.swift and advertise.ps1. Usage: scriptedHelper.mjs STATE_FILE [BEHAVIOR]
 // While it advertises, STATE_FILE holds the request line.
 import { renameSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
