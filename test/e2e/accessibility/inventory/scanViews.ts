@@ -13,7 +13,7 @@ function addNearbyBeacons({ lab }: Session) {
 /** Waits for the 20 packets that a result needs, then advances the app's monotonic clock. */
 async function finishSampling({ device: { page } }: Session) {
   await page
-    .getByText(/\b([2-9]\d|\d{3}) packets$/)
+    .getByText(/^([2-9]\d|\d{3}) packets$/)
     .filter({ visible: true })
     .waitFor();
   await page.evaluate((offsetMs) => {
