@@ -1,5 +1,5 @@
 // The TypeScript port of targets/watch/Model/WatchModel.swift. Both pass test/watch/cases.json.
-import { formatPair } from '../../src/core/beacon/identity';
+import { formatLabeledPair } from '../../src/core/beacon/identity';
 import {
   parseMessage,
   phoneStateSchema,
@@ -23,7 +23,7 @@ const FOUND_HAPTIC_INTERVAL_SECONDS = 1;
 const UNREACHABLE_MESSAGE = 'Phone not reachable';
 
 export function describeLiveBeacon(beacon: NonNullable<PhoneState['liveBeacon']>): string {
-  return `Live · ${beacon.label} ${formatPair(beacon)}`;
+  return `Live · ${formatLabeledPair(beacon.label, beacon)}`;
 }
 
 function getBroadcastKey({ groups, liveBeacon }: PhoneState): string | null {

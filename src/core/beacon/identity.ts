@@ -23,6 +23,10 @@ export function formatPair({ major, minor }: MajorMinor): string {
   return `${major}/${minor}`;
 }
 
+export function formatLabeledPair(label: string, pair: MajorMinor): string {
+  return `${label} ${formatPair(pair)}`;
+}
+
 export function comparePairs(left: MajorMinor, right: MajorMinor): number {
   return left.major - right.major || left.minor - right.minor;
 }

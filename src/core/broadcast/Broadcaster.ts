@@ -1,6 +1,6 @@
 import { action, compareStructural, makeObservable, observableRef, reaction } from 'mobx';
 
-import { formatPair, getBeaconKey, type IBeacon } from '../beacon/identity';
+import { formatLabeledPair, getBeaconKey, type IBeacon } from '../beacon/identity';
 import { sleep, type Clock } from '../common/Clock';
 import { Emitter } from '../common/Emitter';
 import { describeError } from '../common/errors';
@@ -40,7 +40,7 @@ interface Dependencies {
 }
 
 export function describeBroadcast({ label, beacon }: Broadcast): string {
-  return `${label} ${formatPair(beacon)}`;
+  return formatLabeledPair(label, beacon);
 }
 
 function isContinuation(previous: Broadcast | null, next: Broadcast | null): boolean {

@@ -1,4 +1,4 @@
-import { formatPair, getUuidPrefix } from '../beacon/identity';
+import { formatLabeledPair, formatPair, getUuidPrefix } from '../beacon/identity';
 import type { LogEventInput } from '../log/LogEvent';
 import type { BeaconEvent } from './ScanSession';
 
@@ -20,7 +20,7 @@ export function createBeaconLogEvent(
   label: string | undefined,
   staleSeconds: number,
 ): LogEventInput {
-  const name = label ? `${label} ${formatPair(beacon)}` : formatPair(beacon);
+  const name = label ? formatLabeledPair(label, beacon) : formatPair(beacon);
   const messages = {
     beacon_found: `Found ${name}`,
     beacon_stale: `Nothing from ${name} for ${staleSeconds} s`,

@@ -1,5 +1,5 @@
 // The wording that the screens, the log and the CLI share.
-import { formatPair } from '../beacon/identity';
+import { formatLabeledPair } from '../beacon/identity';
 import { HOUR_MS, MINUTE_MS } from '../common/durations';
 import { UserError } from '../common/errors';
 import { formatCount, formatDbm, formatInteger, formatSigned } from '../common/text';
@@ -34,7 +34,7 @@ export function formatCountdown(durationMs: number): string {
 }
 
 export function getStepTitle({ beacon }: ScenarioStep): string {
-  return beacon ? `${beacon.label} ${formatPair(beacon)}` : 'Silence';
+  return beacon ? formatLabeledPair(beacon.label, beacon) : 'Silence';
 }
 
 /** Returns null for silence. */

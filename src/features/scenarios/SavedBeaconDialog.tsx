@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
-import { formatPair } from '../../core/beacon/identity';
+import { formatLabeledPair } from '../../core/beacon/identity';
 import type { StepBeacon } from '../../core/scenario/model';
 import { createStepBeacon } from '../../core/scenario/templates';
 import { Button, Dialog, ListRow, Text, TextField } from '../../ui';
@@ -22,7 +22,7 @@ export const SavedBeaconDialog = observer(function SavedBeaconDialog({
   const matches = library.groups.flatMap((group) =>
     library
       .getBeacons(group.id)
-      .map((beacon) => ({ group, beacon, title: `${beacon.label} ${formatPair(beacon)}` }))
+      .map((beacon) => ({ group, beacon, title: formatLabeledPair(beacon.label, beacon) }))
       .filter(({ title }) => `${title} ${group.name}`.toLowerCase().includes(normalizedQuery)),
   );
   return (

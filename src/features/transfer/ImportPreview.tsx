@@ -3,7 +3,7 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { formatPair } from '../../core/beacon/identity';
+import { formatLabeledPair } from '../../core/beacon/identity';
 import { formatCount, formatInteger } from '../../core/common/text';
 import type { ExportedGroup } from '../../core/transfer/exportFile';
 import { renameDuplicateGroups } from '../../core/transfer/renameDuplicateGroups';
@@ -27,7 +27,7 @@ function describeBeacons({ beacons }: ExportedGroup): string {
   if (beacons.length === 0) return 'No beacons';
   const names = beacons
     .slice(0, MAX_LISTED_BEACON_COUNT)
-    .map((beacon) => `${beacon.label} ${formatPair(beacon)}`);
+    .map((beacon) => formatLabeledPair(beacon.label, beacon));
   const unlistedCount = beacons.length - names.length;
   return names.join(', ') + (unlistedCount > 0 ? ` and ${formatInteger(unlistedCount)} more` : '');
 }

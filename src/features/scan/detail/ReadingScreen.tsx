@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPair } from '../../../core/beacon/identity';
+import { formatLabeledPair } from '../../../core/beacon/identity';
 import { formatDbm } from '../../../core/common/text';
 import type { ReadingDetail } from '../../../core/scan/BeaconReading';
 import { formatTenths } from '../../../core/scan/describeReading';
@@ -53,7 +53,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   if (!beacon) return <Redirect href="/scan" />;
 
   const label = savedBeacons.findLabel(beacon);
-  const title = `${label ?? 'Beacon'} ${formatPair(beacon)}`;
+  const title = formatLabeledPair(label ?? 'Beacon', beacon);
   const detail = scanner.session?.getDetail(beacon);
   if (!detail) {
     return (
